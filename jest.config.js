@@ -1,0 +1,31 @@
+const esmPackages = "tinybase|@noble|@scure|uuid|marked";
+const nativePackages =
+	"react-native|@react-native|expo|@expo|standard-navigation|@legendapp|github-slugger|lucide-react-native";
+
+function createPhoneProject(platform) {
+	return {
+		displayName: platform,
+		preset: `jest-expo/${platform}`,
+		testMatch: ["<rootDir>/{apps/phone,test/phone,test/acceptance}/**/*.test.{ts,tsx}"],
+		transformIgnorePatterns: [
+			`/node_modules/(?!(${nativePackages}|${esmPackages}))`,
+			"/node_modules/react-native-(reanimated|worklets)/plugin/",
+			"/node_modules/@react-native/babel-preset/",
+		],
+		transform: { "\\.mjs$": "babel-jest" },
+		setupFilesAfterEnv: ["<rootDir>/test/phone/setup.ts"],
+	};
+}
+
+const nodeProject = {
+	displayName: "node",
+	testEnvironment: "node",
+	testMatch: ["<rootDir>/{packages,apps/desktop,dev,test/integration}/**/*.test.ts"],
+	transformIgnorePatterns: [`/node_modules/(?!(${esmPackages}))`],
+};
+
+module.exports = {
+	// The first test of a cold run includes the transformation of React Native.
+	testTimeout: 120_000,
+	projects: [nodeProject, createPhoneProject("ios"), createPhoneProject("android")],
+};
