@@ -1,0 +1,178 @@
+import { createConversationRow } from "../conversations/actions";
+import { findSortedIndex, getNextTimestamp } from "../conversations/ordering";
+import { MAX_MESSAGE_LENGTH } from "../limits";
+import type { Database } from "../store/database";
+import { createMessageTombstone, type Message } from "../store/entities";
+import type { ConversationSnapshot } from "../store/history";
+import { createTaskQueue } from "../utilities/task-queue";
+import { countCharacters } from "../utilities/text";
+import type { ChatBackend, ReplyTarget } from "./chat-backend";
+import { ChatError, mapStorageError } from "./chat-error";
+import { buildContext } from "./context";
+import { listStreamingReplyIds } from "./drafts";
+import { type ReplyProgress, watchReplyProgress } from "./reply-progress";
+import { buildSystemPrompt } from "./system-prompt";
+
+const PREFILL_PLACEHOLDER = ".";
+
+export interface TurnOptions {
+	/** Asks for a short answer that is suited to speech. */
+	isSpoken?: boolean;
+	onProgress?(progress: ReplyProgress): void;
+}
+
+export interface Turn {
+	questionId: string;
+	replyId: string;
+}
+
+/**
+ * The functions that return a Turn resolve once the question and a pending reply are stored. They reject with
+ * a ChatError if that was refused or failed; the caller then keeps the typed text.
+ */
+export interface ChatService {
+	sendMessage(conversationId: string, text: string, options?: TurnOptions): Promise<Turn>;
+	/** Replaces a question and its replies with a new question at the end of the conversation. */
+	editMessage(conversationId: string, questionId: string, text: string, options?: TurnOptions): Promise<Turn>;
+	/** Replaces the replies to a question. `messageId` identifies the question or one of its replies. */
+	retryMessage(conversationId: string, messageId: string, options?: TurnOptions): Promise<Turn>;
+	stopReplies(conversationId: string): void;
+	/**
+	 * Lets the desktop's runner load the model and evaluate the next context ahead of the request. With
+	 * `expectedText`, it also generates the reply into a buffer. Does nothing with any other provider.
+	 */
+	prepareReply(conversationId: string, options?: { isSpoken?: boolean; expectedText?: string }): void;
+	cancelPreparation(): void;
+}
+
+function normalizeMessageText(input: string): string {
+	const text = input.replace(/\r\n?/g, "\n").trim();
+	if (text === "") throw new ChatError("message_empty");
+	if (countCharacters(text) > MAX_MESSAGE_LENGTH) throw new ChatError("message_too_long");
+	return text;
+}
+
+export function createChatService(database: Database, backend: ChatBackend): ChatService {
+	const { history, store } = database;
+	// Each turn reads the messages that the previous turn stored.
+	const enqueueTurn = createTaskQueue();
+
+	function getSystemPrompt(isSpoken = false): string {
+		return buildSystemPrompt(store.getValue("instructions"), isSpoken);
+	}
+
+	function createMessage(
+		{ providerId, model }: ReplyTarget,
+		fields: Pick<Message, "conversationId" | "role" | "text" | "status" | "createdAt" | "replyToId">,
+	): Message {
+		return {
+			id: database.createId(),
+			...fields,
+			providerId,
+			model,
+			originDeviceId: database.deviceId,
+			deleted: false,
+		};
+	}
+
+	async function requestReply(
+		target: ReplyTarget,
+		turn: {
+			snapshot: ConversationSnapshot;
+			earlierMessages: Message[];
+			question: Message;
+			replacedMessages: Message[];
+		},
+		options: TurnOptions,
+	): Promise<Turn> {
+		const { snapshot, earlierMessages, question, replacedMessages } = turn;
+		const { conversationId, createdAt, id: replyToId } = question;
+		const rows = [snapshot.conversation ?? createConversationRow(database, conversationId), question];
+		const reply = createMessage(target, {
+			conversationId,
+			role: "assistant",
+			text: "",
+			status: "pending",
+			createdAt,
+			replyToId,
+		});
+		// The replacement is durable before the tombstones, so that a crash between them loses no text.
+		await mapStorageError(history.mergeRows([...rows, reply], "local"));
+		await mapStorageError(history.mergeRows(replacedMessages.map(createMessageTombstone), "local"));
+
+		if (options.onProgress) watchReplyProgress(database, reply.id, options.onProgress);
+		const system = getSystemPrompt(options.isSpoken);
+		const context = buildContext([...earlierMessages, question], system, target.maxContextTokenCount);
+		target.startReply({ rows, reply, context });
+		return { questionId: question.id, replyId: reply.id };
+	}
+
+	async function sendQuestion(
+		conversationId: string,
+		input: string,
+		options: TurnOptions,
+		replacedQuestionId?: string,
+	): Promise<Turn> {
+		const text = normalizeMessageText(input);
+		const snapshot = await mapStorageError(history.loadConversation(conversationId));
+		const isReplaced = (message: Message): boolean =>
+			(message.replyToId ?? message.id) === replacedQuestionId;
+		const replacedMessages = snapshot.messages.filter(isReplaced);
+		const earlierMessages = snapshot.messages.filter((message) => !isReplaced(message));
+		const target = backend.selectTarget(conversationId, earlierMessages);
+		const createdAt = getNextTimestamp(snapshot.messages, database.getNowMs());
+		const question = createMessage(target, { conversationId, role: "user", text, status: "done", createdAt });
+		return requestReply(target, { snapshot, earlierMessages, question, replacedMessages }, options);
+	}
+
+	async function retryQuestion(
+		conversationId: string,
+		messageId: string,
+		options: TurnOptions,
+	): Promise<Turn> {
+		const snapshot = await mapStorageError(history.loadConversation(conversationId));
+		const { messages } = snapshot;
+		const questionId = messages.find((message) => message.id === messageId)?.replyToId ?? messageId;
+		const question = messages.find((message) => message.id === questionId && message.role === "user");
+		if (!question?.text.trim()) throw new ChatError("question_deleted");
+		const replacedMessages = messages.filter((message) => message.replyToId === questionId);
+		const earlierMessages = messages.slice(0, findSortedIndex(messages, question));
+		const target = backend.selectTarget(conversationId, [...earlierMessages, question]);
+		return requestReply(target, { snapshot, earlierMessages, question, replacedMessages }, options);
+	}
+
+	async function sendPreparation(
+		conversationId: string,
+		isSpoken?: boolean,
+		expectedText?: string,
+	): Promise<void> {
+		const { messages } = await history.loadConversation(conversationId);
+		const model = backend.getPreparationModel();
+		if (model === undefined) return;
+		const text = expectedText === undefined ? PREFILL_PLACEHOLDER : normalizeMessageText(expectedText);
+		const context = buildContext(
+			[...messages, { role: "user", text, status: "done" }],
+			getSystemPrompt(isSpoken),
+		);
+		backend.prepareReply({ type: expectedText === undefined ? "prefill" : "generate", model, context });
+	}
+
+	return {
+		sendMessage: (conversationId, text, options = {}) =>
+			enqueueTurn(() => sendQuestion(conversationId, text, options)),
+		editMessage: (conversationId, questionId, text, options = {}) =>
+			enqueueTurn(() => sendQuestion(conversationId, text, options, questionId)),
+		retryMessage: (conversationId, messageId, options = {}) =>
+			enqueueTurn(() => retryQuestion(conversationId, messageId, options)),
+		stopReplies(conversationId) {
+			for (const replyId of listStreamingReplyIds(store, conversationId)) backend.stopReply(replyId);
+		},
+		prepareReply(conversationId, { isSpoken, expectedText } = {}) {
+			// Preparation is optional. The real request reports any error that it would meet.
+			enqueueTurn(() => sendPreparation(conversationId, isSpoken, expectedText)).catch(() => undefined);
+		},
+		cancelPreparation() {
+			void enqueueTurn(async () => backend.prepareReply({ type: "cancel" }));
+		},
+	};
+}

@@ -1,0 +1,9 @@
+export const MAX_MESSAGE_LENGTH = 8_000;
+export const MAX_TITLE_LENGTH = 60;
+export const MAX_REPLY_LENGTH = 100_000;
+export const MAX_INSTRUCTIONS_LENGTH = 1_500;
+export const MAX_MODEL_NAME_LENGTH = 256;
+export const MAX_WIRE_PAYLOAD_BYTES = 1_000_000;
+export const MAX_IMPORT_FILE_BYTES = 200_000_000;
+export const STREAM_TIMEOUT_MS = 60_000;
+export const PING_TIMEOUT_MS = 3_000;

@@ -1,0 +1,28 @@
+import { ChatError, mapStorageError } from "../../chat/chat-error";
+import type { Database } from "../../store/database";
+import { getApiKeySecretName } from "../../store/secret-names";
+import type { ChatProvider } from "../chat-provider";
+import type { CloudVendor } from "../provider-ids";
+import type { CloudProvider } from "./cloud-provider";
+import { recordVendorPrompt } from "./vendor-disclosure";
+
+export async function readApiKey({ secretStorage }: Database, vendor: CloudVendor): Promise<string> {
+	const apiKey = await secretStorage.getSecret(getApiKeySecretName(vendor));
+	if (!apiKey) throw new ChatError("key_missing");
+	return apiKey;
+}
+
+/** Reads the key from secure storage for each request, and records the prompt before it is sent. */
+export function createVendorChatProvider(
+	database: Database,
+	vendor: CloudVendor,
+	cloudProvider: CloudProvider,
+): ChatProvider {
+	return {
+		async *streamReply(request) {
+			const apiKey = await readApiKey(database, vendor);
+			await mapStorageError(recordVendorPrompt(database, vendor));
+			yield* cloudProvider.streamReply(apiKey, request);
+		},
+	};
+}
