@@ -30,6 +30,5 @@ export function useConversationIds(): string[] {
 export function useHostPairing(): HostPairing | undefined {
 	const store = useStore();
 	const hostPairings = useTable("hostPairings", store);
-	// biome-ignore lint/correctness/useExhaustiveDependencies: getHostPairing reads the hostPairings table.
 	return useMemo(() => getHostPairing(store), [store, hostPairings]);
 }

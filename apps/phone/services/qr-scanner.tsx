@@ -1,0 +1,28 @@
+import { type BarcodeSettings, Camera, CameraView, type PermissionResponse } from "expo-camera";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import type { CameraPermission, QrScannerProps } from "./phone-services";
+
+const BARCODE_SETTINGS: BarcodeSettings = { barcodeTypes: ["qr"] };
+
+function toCameraPermission({ granted }: PermissionResponse): CameraPermission {
+	return granted ? "granted" : "denied";
+}
+
+export async function requestCameraPermission(): Promise<CameraPermission> {
+	return toCameraPermission(await Camera.requestCameraPermissionsAsync());
+}
+
+export async function getCameraPermission(): Promise<CameraPermission> {
+	return toCameraPermission(await Camera.getCameraPermissionsAsync());
+}
+
+export function QrScanner({ onScan }: QrScannerProps): ReactNode {
+	return (
+		<CameraView
+			style={StyleSheet.absoluteFill}
+			barcodeScannerSettings={BARCODE_SETTINGS}
+			onBarcodeScanned={({ data }) => onScan(data)}
+		/>
+	);
+}
