@@ -1,6 +1,15 @@
 import type { ChatRequest, ReplyChunk } from "../chat-provider";
 import type { CloudVendor } from "../provider-ids";
 
+/** Chosen for low latency, which a spoken conversation needs. */
+export const DEFAULT_MODELS: Record<CloudVendor, string> = {
+	openai: "gpt-6-luna",
+	anthropic: "claude-haiku-5-5",
+	gemini: "gemini-flash-latest",
+	mistral: "mistral-small-latest",
+	xai: "grok-4.3",
+};
+
 /** One vendor's API. Every failure is a ChatError. */
 export interface CloudProvider {
 	defaultModel: string;

@@ -1,16 +1,10 @@
-import { ChatError, mapStorageError } from "../../chat/chat-error";
+import { mapStorageError } from "../../chat/chat-error";
 import type { Database } from "../../store/database";
-import { getApiKeySecretName } from "../../store/secret-names";
 import type { ChatProvider } from "../chat-provider";
 import type { CloudVendor } from "../provider-ids";
+import { readApiKey } from "./api-keys";
 import type { CloudProvider } from "./cloud-provider";
 import { recordVendorPrompt } from "./vendor-disclosure";
-
-export async function readApiKey({ secretStorage }: Database, vendor: CloudVendor): Promise<string> {
-	const apiKey = await secretStorage.getSecret(getApiKeySecretName(vendor));
-	if (!apiKey) throw new ChatError("key_missing");
-	return apiKey;
-}
 
 /** Reads the key from secure storage for each request, and records the prompt before it is sent. */
 export function createVendorChatProvider(
