@@ -10,7 +10,7 @@ const SCANNED_TEXT_LENGTH = 400;
 export type ConversationSummary = TableRow<"conversations">;
 
 /** Removes the common Markdown marks without a parser, because this runs on every write. */
-function removeMarkdownMarks(text: string): string {
+export function removeMarkdownMarks(text: string): string {
 	return text
 		.replace(/^\s*(```.*|[-|: ]{3,})$/gm, "")
 		.replace(/^\s*(#{1,6}|>|[-*+])\s+/gm, "")

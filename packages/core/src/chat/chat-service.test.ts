@@ -1,0 +1,184 @@
+import { flushPromises } from "../../../../test/support/flush-promises";
+import { createTestStorageServices, openTestDatabase } from "../../../../test/support/test-database";
+import { readMessages, readMessageTexts, storeTestConversation } from "../../../../test/support/test-rows";
+import { deleteMessage } from "../conversations/actions";
+import { createChatService } from "./chat-service";
+
+async function createChat(texts = ["Q1", "A1", "Q2", "A2"], messageFields = {}) {
+	const services = createTestStorageServices();
+	const database = await openTestDatabase(services);
+	const conversationId = await storeTestConversation(database, texts, messageFields);
+	const startReply = jest.fn();
+	const backend = {
+		selectTarget: () => ({
+			providerId: "desktopHost",
+			model: "demo",
+			maxContextTokenCount: 12_000,
+			startReply,
+		}),
+		getPreparationModel: jest.fn(() => "demo"),
+		prepareReply: jest.fn(),
+	};
+	return {
+		services,
+		database,
+		backend,
+		conversationId,
+		chat: createChatService(database, backend),
+		messageIds: (await readMessages(database, conversationId)).map(({ id }) => id),
+		readTexts: () => readMessageTexts(database, conversationId),
+		getContext: () => startReply.mock.lastCall[0].context,
+	};
+}
+
+describe("sendMessage", () => {
+	it("stores the question and a pending reply", async () => {
+		const { chat, database, conversationId } = await createChat([]);
+
+		const { questionId } = await chat.sendMessage(conversationId, "Hello");
+
+		expect(await readMessages(database, conversationId)).toMatchObject([
+			{ role: "user", text: "Hello", status: "done" },
+			{ role: "assistant", text: "", status: "pending", model: "demo", replyToId: questionId },
+		]);
+	});
+
+	it("normalizes pasted line endings and surrounding whitespace", async () => {
+		const { chat, conversationId, readTexts } = await createChat([]);
+
+		await chat.sendMessage(conversationId, " One\r\nTwo\n");
+
+		expect(await readTexts()).toEqual(["One\nTwo", ""]);
+	});
+
+	it("sorts the question last when this device's clock is behind", async () => {
+		const { chat, conversationId, readTexts } = await createChat(["Q1", "A1"], {
+			createdAt: "2099-01-01T00:00:00.000Z",
+		});
+
+		await chat.sendMessage(conversationId, "Q2");
+
+		expect(await readTexts()).toEqual(["Q1", "A1", "Q2", ""]);
+	});
+
+	it("adds the user's instructions to the system prompt", async () => {
+		const { chat, database, conversationId, getContext } = await createChat();
+		await database.saveSettings({ instructions: "Use metric units." });
+
+		await chat.sendMessage(conversationId, "Q3");
+
+		expect(getContext().system).toMatch(/^You are Amble.*\n\nUse metric units\.$/);
+	});
+
+	it("accepts 8,000 characters, counting an emoji as one", async () => {
+		const { chat, conversationId, readTexts } = await createChat([]);
+
+		await chat.sendMessage(conversationId, "🥾".repeat(8_000));
+
+		expect(await readTexts()).toEqual(["🥾".repeat(8_000), ""]);
+	});
+
+	it.each([
+		["message_empty", " \n"],
+		["message_too_long", "a".repeat(8_001)],
+	])("rejects with %s and stores nothing", async (code, text) => {
+		const { chat, conversationId, readTexts } = await createChat([]);
+
+		await expect(chat.sendMessage(conversationId, text)).rejects.toMatchObject({ code });
+
+		expect(await readTexts()).toEqual([]);
+	});
+
+	it("rejects with storage_failed on a full disk", async () => {
+		const { chat, services, conversationId } = await createChat();
+		services.keyValueStorage.failWritesAfter(0);
+
+		await expect(chat.sendMessage(conversationId, "Q3")).rejects.toMatchObject({ code: "storage_failed" });
+	});
+});
+
+describe("retryMessage", () => {
+	it.each([
+		["question", 0],
+		["reply", 1],
+	])("replaces the reply at its position, given the id of the %s", async (_, messageIndex) => {
+		const { chat, conversationId, messageIds, readTexts } = await createChat();
+
+		await chat.retryMessage(conversationId, messageIds[messageIndex]);
+
+		expect(await readTexts()).toEqual(["Q1", "", "Q2", "A2"]);
+	});
+
+	it("ends the context at the question", async () => {
+		const { chat, conversationId, messageIds, getContext } = await createChat();
+
+		await chat.retryMessage(conversationId, messageIds[1]);
+
+		expect(getContext().messages).toEqual([{ role: "user", text: "Q1" }]);
+	});
+
+	it("rejects if the question was deleted", async () => {
+		const { chat, database, conversationId, messageIds } = await createChat();
+		await deleteMessage(database, conversationId, messageIds[0]);
+
+		await expect(chat.retryMessage(conversationId, messageIds[1])).rejects.toMatchObject({
+			code: "question_deleted",
+		});
+	});
+});
+
+describe("editMessage", () => {
+	it("replaces the question and its reply", async () => {
+		const { chat, conversationId, messageIds, readTexts } = await createChat();
+
+		await chat.editMessage(conversationId, messageIds[2], "Edited");
+
+		expect(await readTexts()).toEqual(["Q1", "A1", "Edited", ""]);
+	});
+
+	it("leaves the replaced turn out of the context", async () => {
+		const { chat, conversationId, messageIds, getContext } = await createChat();
+
+		await chat.editMessage(conversationId, messageIds[2], "Edited");
+
+		expect(getContext().messages.map(({ text }) => text)).toEqual(["Q1", "A1", "Edited"]);
+	});
+});
+
+describe("prepareReply", () => {
+	const longHistory = Array.from({ length: 40 }, (_, index) => `Message ${index}`);
+
+	it("prefills the messages that precede the next question, after the window has moved", async () => {
+		const { chat, backend, conversationId, getContext } = await createChat(longHistory);
+
+		chat.prepareReply(conversationId);
+		await chat.sendMessage(conversationId, "Next");
+
+		expect(backend.prepareReply.mock.lastCall[0].context.messages.slice(0, -1)).toEqual(
+			getContext().messages.slice(0, -1),
+		);
+	});
+
+	it("generates from the same context as the request with the expected text", async () => {
+		const { chat, backend, conversationId, getContext } = await createChat(longHistory);
+
+		chat.prepareReply(conversationId, { isSpoken: true, expectedText: "Next" });
+		await chat.sendMessage(conversationId, "Next", { isSpoken: true });
+
+		expect(backend.prepareReply).toHaveBeenCalledWith({
+			type: "generate",
+			model: "demo",
+			context: getContext(),
+		});
+	});
+
+	it("prepares nothing for a provider other than the desktop", async () => {
+		const { chat, backend, conversationId } = await createChat();
+		backend.getPreparationModel.mockReturnValue(undefined);
+
+		chat.prepareReply(conversationId, { expectedText: "Next" });
+		await flushPromises();
+
+		expect(backend.prepareReply).not.toHaveBeenCalled();
+	});
+});
