@@ -38,7 +38,7 @@ export async function* streamSystemReply(
 
 	const handleAbort = (): void => setOutcome("stream_interrupted");
 	signal.addEventListener("abort", handleAbort);
-	const subscription = systemModel.addListener("onSnapshot", (snapshot) => {
+	const subscription = systemModel.addListener("onReplySnapshot", (snapshot) => {
 		// Events and the result cross the bridge separately, so a snapshot can arrive after the result.
 		if (snapshot.requestId !== requestId || outcome) return;
 		text = snapshot.text.replace(INCOMPLETE_CHARACTER_PATTERN, "");

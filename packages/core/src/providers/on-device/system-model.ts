@@ -18,5 +18,5 @@ export interface SystemModel {
 	generateReply(requestId: number, system: string, messages: ContextMessage[]): Promise<string>;
 	/** Does nothing if the request has ended. */
 	cancelReply(requestId: number): Promise<void>;
-	addListener(eventName: "onSnapshot", listener: (snapshot: ReplySnapshot) => void): { remove(): void };
+	addListener(eventName: "onReplySnapshot", listener: (snapshot: ReplySnapshot) => void): { remove(): void };
 }
