@@ -37,3 +37,13 @@ export const AVATAR_GRADIENTS = {
 	blush: createGradient([0.5, 0.5], 0.5, [[0, "#FF6B8B", 0.6], [1, "#FF6B8B", 0]]),
 	shadow: createGradient([0.5, 0.5], 0.5, [[0, "#2A1440", 0.5], [1, "#2A1440", 0]]),
 };
+
+/** The backdrop of the avatar, from the centre of the ellipse outward. */
+export const DUSK_STOPS: GradientStop[] = [
+	{ offset: 0, color: "#FFC877", opacity: 1 },
+	{ offset: 0.2, color: "#FFA45E", opacity: 1 },
+	{ offset: 0.29, color: "#FF6B7E", opacity: 1 },
+	{ offset: 0.38, color: "#A24BB4", opacity: 0.9 },
+	{ offset: 0.52, color: "#3D35A0", opacity: 0.7 },
+	{ offset: 0.88, color: "#3D35A0", opacity: 0 },
+];
