@@ -1,8 +1,8 @@
-import { type PhoneClient, type PhoneClientServices, startPhoneClient } from "@amble/core/phone-client";
-import type { StorageServices } from "@amble/core/services";
+import { type PhoneClient, startPhoneClient } from "@amble/core/phone-client";
 import { eraseDatabase, openDatabase, type RecoveryReason } from "@amble/core/store/database";
 import { createObservable, type Observable } from "@amble/core/utilities/observable";
 import { createTaskQueue } from "@amble/core/utilities/task-queue";
+import type { PhoneServices } from "./services/phone-services";
 
 type ClientState =
 	| { status: "closed" }
@@ -18,7 +18,7 @@ export interface ClientLifecycle {
 	eraseAllData(): Promise<void>;
 }
 
-export function createClientLifecycle(services: StorageServices & PhoneClientServices): ClientLifecycle {
+export function createClientLifecycle(services: PhoneServices): ClientLifecycle {
 	const state = createObservable<ClientState>({ status: "closed" });
 	const enqueueTask = createTaskQueue();
 
@@ -42,6 +42,7 @@ export function createClientLifecycle(services: StorageServices & PhoneClientSer
 	async function eraseAllData(): Promise<void> {
 		try {
 			await closeClient();
+			services.privacy.deleteCachedFiles();
 			await eraseDatabase(services);
 		} finally {
 			await openClient();

@@ -1,2 +1,28 @@
+import "react-native-gesture-handler/jestSetup";
+import { configure } from "@testing-library/react-native";
+
+// The default of 1 s is too short for a screen's first render on a busy machine.
+configure({ asyncUtilTimeout: 20_000 });
+
 jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
 jest.mock("react-native-keyboard-controller", () => require("react-native-keyboard-controller/jest"));
+
+// The library's mock lacks these members, and its useSharedValue returns a new value on each render.
+jest.mock("react-native-reanimated", () => {
+	const { useState } = require("react");
+	const libraryMock = require("react-native-reanimated/mock");
+	const { useSharedValue: createSharedValue } = libraryMock;
+	const frameCallback = { setActive: () => undefined };
+	return Object.assign(libraryMock, {
+		useSharedValue: (initialValue) => useState(() => createSharedValue(initialValue))[0],
+		useFrameCallback: () => frameCallback,
+		useReducedMotion: () => false,
+		LayoutAnimationConfig: ({ children }) => children,
+	});
+});
+
+// The real component logs an error under the worklets mock. The end-to-end tests cover swiping.
+jest.mock("react-native-gesture-handler/ReanimatedSwipeable", () => ({
+	__esModule: true,
+	default: ({ children }) => children,
+}));

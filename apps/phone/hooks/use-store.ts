@@ -15,6 +15,11 @@ export function useSetting<Id extends keyof Settings>(settingId: Id): Settings[I
 	return useValue(settingId, useStore()) as Settings[Id];
 }
 
+/** Unlike `useSetting`, this also works while the database is closed and `store` is undefined. */
+export function useAppearance(store: AppStore | undefined): Settings["appearance"] {
+	return useValue("appearance", store) ?? "system";
+}
+
 /** Returns undefined for a missing row. */
 export function useStoreRow<Id extends TableId>(tableId: Id, rowId: string): TableRow<Id> | undefined {
 	const store = useStore();
