@@ -1,10 +1,12 @@
-import { ChatError, getChatErrorCode, mapStorageError } from "../../chat/chat-error";
+import { ChatError, type ChatErrorCode, getChatErrorCode, mapStorageError } from "../../chat/chat-error";
 import type { Database } from "../../store/database";
 import { findRow } from "../../store/schema";
 import { getApiKeySecretName } from "../../store/secret-names";
 import type { CloudVendor } from "../provider-ids";
 import { disableProvider, enableProvider, getSelectedModel } from "../provider-settings";
 import type { CloudProvider } from "./cloud-provider";
+
+export type KeyTestResult = "passed" | ChatErrorCode;
 
 export async function readApiKey({ secretStorage }: Database, vendor: CloudVendor): Promise<string> {
 	const apiKey = await secretStorage.getSecret(getApiKeySecretName(vendor));
@@ -37,33 +39,63 @@ export async function removeApiKey(database: Database, vendor: CloudVendor): Pro
 	await database.deleteRow("apiKeyRefs", vendor);
 }
 
-/** Sends a minimal request with the stored key and the selected model. Rejects with a ChatError. */
-export async function testApiKey(
+function sendTestRequest(
+	{ store }: Database,
+	vendor: CloudVendor,
+	cloudProvider: CloudProvider,
+	apiKey: string,
+): Promise<KeyTestResult> {
+	const model = getSelectedModel(store, vendor) ?? cloudProvider.defaultModel;
+	return cloudProvider.testKey(apiKey, model).then(() => "passed", getChatErrorCode);
+}
+
+/** A refusal clears the time of the last passed test. Any other failure says nothing about the key. */
+function saveTestResult(
+	database: Database,
+	vendor: CloudVendor,
+	apiKey: string,
+	result: KeyTestResult,
+): Promise<void> {
+	return database.updateTable("apiKeyRefs", (store) => {
+		// The key can be replaced or removed while the request runs.
+		if (findRow(store, "apiKeyRefs", vendor)?.last4 !== apiKey.slice(-4)) return;
+		if (result === "passed") store.setCell("apiKeyRefs", vendor, "testedAt", database.getTimestamp());
+		if (result === "key_refused") store.delCell("apiKeyRefs", vendor, "testedAt");
+	});
+}
+
+/** Sends a minimal request with the stored key. Never rejects. */
+export async function testStoredApiKey(
 	database: Database,
 	vendor: CloudVendor,
 	cloudProvider: CloudProvider,
-): Promise<void> {
-	const apiKey = await readApiKey(database, vendor);
-
-	function saveTestTime(testedAt: string | undefined): Promise<void> {
-		return database.updateTable("apiKeyRefs", (store) => {
-			const last4 = apiKey.slice(-4);
-			// The key can be replaced or removed while the request runs.
-			if (findRow(store, "apiKeyRefs", vendor)?.last4 !== last4) return;
-			store.setRow("apiKeyRefs", vendor, testedAt ? { last4, testedAt } : { last4 });
-		});
-	}
-
+): Promise<KeyTestResult> {
 	try {
-		await cloudProvider.testKey(
-			apiKey,
-			getSelectedModel(database.store, vendor) ?? cloudProvider.defaultModel,
-		);
+		const apiKey = await readApiKey(database, vendor);
+		const result = await sendTestRequest(database, vendor, cloudProvider, apiKey);
+		await mapStorageError(saveTestResult(database, vendor, apiKey, result));
+		return result;
 	} catch (error) {
-		if (getChatErrorCode(error) === "key_refused") await mapStorageError(saveTestTime(undefined));
-		throw error;
+		return getChatErrorCode(error);
 	}
-	await mapStorageError(saveTestTime(database.getTimestamp()));
+}
+
+/** Saves `apiKey` unless the vendor refuses it, so that a wrong key cannot replace a valid one. Never rejects. */
+export async function testAndSaveApiKey(
+	database: Database,
+	vendor: CloudVendor,
+	cloudProvider: CloudProvider,
+	apiKey: string,
+): Promise<{ isSaved: boolean; result: KeyTestResult }> {
+	const result = await sendTestRequest(database, vendor, cloudProvider, apiKey);
+	if (result === "key_refused") return { isSaved: false, result };
+	try {
+		await saveApiKey(database, vendor, apiKey);
+		await saveTestResult(database, vendor, apiKey, result);
+		return { isSaved: true, result };
+	} catch {
+		return { isSaved: false, result: "storage_failed" };
+	}
 }
 
 export async function listVendorModels(

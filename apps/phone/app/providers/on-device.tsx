@@ -1,0 +1,1 @@
+export { OnDeviceScreen as default } from "../../components/providers/on-device-screen";
