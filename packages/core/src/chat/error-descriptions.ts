@@ -21,7 +21,7 @@ function createDescriptions({
 	return {
 		runner_unavailable: {
 			title: `${runnerName} isn’t running`,
-			detail: `Start it on ${hostName}, then try again. Your message is saved.`,
+			detail: `Start it on ${hostName}, then try again. Your messages are saved.`,
 		},
 		runner_auth: {
 			title: `${runnerName} refused the access token`,

@@ -60,20 +60,25 @@ export function createHostConnection(database: Database, isOnline: Observable<bo
 		}, PING_INTERVAL_MS);
 	}
 
+	/** After a failed write the stored addresses stay usable, and the next connection writes them again. */
+	function recordContact(changes: Partial<HostPairing>): void {
+		const lastSeenAt = database.getTimestamp();
+		updateHostPairing(database, () => ({ ...changes, lastSeenAt })).catch(() => undefined);
+	}
+
 	function adoptConnection(connection: EstablishedConnection, attemptId: number): void {
 		const { channel, address } = connection;
 		function handleHostStatus(hostStatus: HostStatus): void {
 			state.setValue({ ...connection, hostStatus });
-			const { hostName, addresses } = hostStatus;
-			const changes = { hostName, addresses, address, lastSeenAt: database.getTimestamp() };
-			// After a failed write the stored addresses stay usable, and the next connection writes them again.
-			updateHostPairing(database, () => changes).catch(() => undefined);
+			recordContact({ hostName: hostStatus.hostName, addresses: hostStatus.addresses, address });
 		}
 		// Only a connection that lasts until its next ping resets the backoff completely.
 		failureCount = Math.min(failureCount, MAX_FAILURE_COUNT_AFTER_CONNECT);
 		channel.onEvent("host:status", handleHostStatus);
 		channel.onClose(() => {
-			if (attemptId === latestAttemptId) scheduleRetry("connecting");
+			if (attemptId !== latestAttemptId) return;
+			recordContact({});
+			scheduleRetry("connecting");
 		});
 		schedulePing(channel);
 		connections.emit(channel);

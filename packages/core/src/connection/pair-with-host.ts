@@ -5,7 +5,7 @@ import { type HandshakeRequest, MAX_DEVICE_NAME_LENGTH } from "./handshake";
 import { type HostEndpoint, isLoopbackAddress } from "./host-address";
 import { saveHostPairing } from "./host-pairing";
 import { fetchHostPublicKey, type HandshakeResult, sendHandshake } from "./host-socket";
-import { formatFingerprint, type PairingPayload } from "./pairing-payload";
+import type { PairingPayload } from "./pairing-payload";
 
 const ATTEMPT_COUNT = 3;
 const RETRY_DELAY_MS = 700;
@@ -18,8 +18,7 @@ export type PairingResult =
 	{ status: "paired"; hostName: string } | { status: "failed"; reason: PairingFailure };
 
 export type HostIdentityResult =
-	| { status: "found"; hostPublicKey: string; fingerprint: string }
-	| { status: "failed"; reason: PairingFailure };
+	{ status: "found"; hostPublicKey: string } | { status: "failed"; reason: PairingFailure };
 
 /** On iOS, connections fail while the local network permission prompt is open. */
 async function retryUntilDefined<Result>(
@@ -37,11 +36,11 @@ function getUnreachableReason(addresses: string[]): PairingFailure {
 	return addresses.every(isLoopbackAddress) ? "loopbackAddress" : "unreachable";
 }
 
-/** The first step of manual pairing. The user compares `fingerprint` before `pairWithHost` sends the code. */
+/** The first step of manual pairing. The user compares the key's fingerprint before the code is sent. */
 export async function fetchHostIdentity(endpoint: HostEndpoint): Promise<HostIdentityResult> {
 	const hostPublicKey = await retryUntilDefined(() => fetchHostPublicKey(endpoint));
 	if (!hostPublicKey) return { status: "failed", reason: getUnreachableReason([endpoint.address]) };
-	return { status: "found", hostPublicKey, fingerprint: formatFingerprint(hostPublicKey) };
+	return { status: "found", hostPublicKey };
 }
 
 /** Sends the single-use code to the first address that proves to hold the host key, and stores the pairing. */

@@ -33,12 +33,6 @@ export function parsePairingPayload(text: string): PairingPayload | undefined {
 	}
 }
 
-/** Accepts a code with spaces, a hyphen or full-width digits. Returns undefined unless 6 digits remain. */
-export function parsePairingCode(input: string): string | undefined {
-	const code = input.normalize("NFKC").replace(/[\s-]/g, "");
-	return /^\d{6}$/.test(code) ? code : undefined;
-}
-
 /** Formats 80 bits of the key's SHA-256 as four groups of four characters. */
 export function formatFingerprint(hostPublicKey: string): string {
 	const digest = sha256(hexToBytes(hostPublicKey)).subarray(0, FINGERPRINT_BYTES);

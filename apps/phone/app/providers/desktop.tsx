@@ -1,0 +1,1 @@
+export { DesktopHostScreen as default } from "../../components/pairing/desktop-host-screen";
