@@ -20,7 +20,7 @@ function createPhoneProject(platform) {
 const nodeProject = {
 	displayName: "node",
 	testEnvironment: "node",
-	testMatch: ["<rootDir>/{packages,apps/desktop,dev,test/integration}/**/*.test.ts"],
+	testMatch: ["<rootDir>/{packages,apps/desktop,dev,test/integration,test/prebuild}/**/*.test.ts"],
 	transformIgnorePatterns: [`/node_modules/(?!(${esmPackages}))`],
 };
 
