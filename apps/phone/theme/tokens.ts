@@ -14,6 +14,8 @@ export const GUTTER = 16;
 export const CONTROL_HEIGHT = 48;
 export const MIN_TOUCH_SIZE = 44;
 export const ICON_STROKE_WIDTH = 1.9;
+/** Below this height, illustrations shrink so that a screen's controls stay in view. */
+export const SHORT_WINDOW_HEIGHT = 700;
 
 /** Reanimated skips each of these animations while the system's reduced motion setting is on. */
 export const MOTION = {

@@ -1,3 +1,4 @@
+import { DUSK_STOPS } from "@amble/core/voice/avatar/gradients";
 import { type ReactElement, useId } from "react";
 import { Image, StyleSheet } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
@@ -7,14 +8,6 @@ import { useTheme } from "../../theme/theme-provider";
 /** Uniform noise in four grey levels: `convert -size 64x64 xc: +noise Random -channel G -separate -posterize 4`. */
 const GRAIN_TILE = require("../../assets/grain.png");
 
-const STOPS = [
-	{ offset: 0, color: "#FFC877", opacity: 1 },
-	{ offset: 0.2, color: "#FFA45E", opacity: 1 },
-	{ offset: 0.29, color: "#FF6B7E", opacity: 1 },
-	{ offset: 0.38, color: "#A24BB4", opacity: 0.9 },
-	{ offset: 0.52, color: "#3D35A0", opacity: 0.7 },
-	{ offset: 0.88, color: "#3D35A0", opacity: 0 },
-];
 const FAINT_OPACITY = { light: 0.16, dark: 0.3 };
 const FADE = { duration: 600 };
 
@@ -40,7 +33,7 @@ export function DuskGradient({
 			<Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
 				<Defs>
 					<RadialGradient id={gradientId}>
-						{STOPS.map((stop) => (
+						{DUSK_STOPS.map((stop) => (
 							<Stop
 								key={stop.offset}
 								offset={stop.offset}

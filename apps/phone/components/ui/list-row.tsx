@@ -2,7 +2,7 @@ import type { LucideIcon } from "lucide-react-native";
 import Check from "lucide-react-native/icons/check";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { TONE_COLOR_NAMES, type Tone } from "../../theme/colors";
 import { SPACING } from "../../theme/tokens";
 import { Badge } from "./badge";
@@ -23,6 +23,7 @@ interface ListRowProps extends Pick<PressableProps, "onPress" | "disabled"> {
 	icon?: LucideIcon;
 	/** The tile's content, in place of `icon`. */
 	tile?: ReactNode;
+	tileStyle?: StyleProp<ViewStyle>;
 	badge?: string;
 	accessory?: keyof typeof ROLES_BY_ACCESSORY;
 	/** The state of a `check` or `switch` accessory. */
@@ -38,6 +39,7 @@ export function ListRow({
 	hasStatusDot,
 	icon,
 	tile,
+	tileStyle,
 	badge,
 	accessory = "none",
 	isChecked = false,
@@ -52,7 +54,7 @@ export function ListRow({
 
 	const content = (
 		<>
-			{tileContent ? <Tile>{tileContent}</Tile> : null}
+			{tileContent ? <Tile style={tileStyle}>{tileContent}</Tile> : null}
 			<View style={styles.body}>
 				<View style={styles.labels}>
 					<Text weight="medium" color={titleColor}>

@@ -1,3 +1,4 @@
+import { describeChatError } from "@amble/core/chat/error-descriptions";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import type { ReactElement } from "react";
@@ -22,6 +23,11 @@ const TOAST_CONFIG: ToastConfig = {
 export function showToast(message: string, tone: ToastTone = "success"): void {
 	Toast.show({ type: tone, text1: message, visibilityTime: VISIBILITY_MS[tone] });
 	AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function showStorageError(): void {
+	const { title, detail } = describeChatError("storage_failed");
+	showToast(`${title}. ${detail}`, "error");
 }
 
 /** Mounted once, after the navigator. */

@@ -1,0 +1,16 @@
+import { conversationSchema } from "@amble/core/store/entities";
+import { Redirect, useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
+import { ChatScreen } from "../../components/chat/chat-screen";
+
+export default function ChatRoute(): ReactElement {
+	const { conversationId, messageId } = useLocalSearchParams<{
+		conversationId: string;
+		messageId?: string;
+	}>();
+
+	// A link can hold any text, and the host would reject rows that were stored under it.
+	if (!conversationSchema.shape.id.safeParse(conversationId).success) return <Redirect href="/" />;
+
+	return <ChatScreen key={conversationId} conversationId={conversationId} initialMessageId={messageId} />;
+}

@@ -1,0 +1,107 @@
+import type { TurnOptions } from "@amble/core/chat/chat-service";
+import { describeChatError } from "@amble/core/chat/error-descriptions";
+import { removeMarkdownMarks } from "@amble/core/store/conversation-summary";
+import WifiOff from "lucide-react-native/icons/wifi-off";
+import { type ReactElement, useRef, useState } from "react";
+import { AccessibilityInfo, View } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { useClient } from "../../hooks/use-client";
+import { useObservable } from "../../hooks/use-observable";
+import { useStoreRow } from "../../hooks/use-store";
+import { useTurnRequest } from "../../hooks/use-turn-request";
+import { useTheme } from "../../theme/theme-provider";
+import { createThemedStyles } from "../../theme/themed-styles";
+import { SPACING } from "../../theme/tokens";
+import { ProviderPicker } from "../providers/provider-picker";
+import { TurnNotice } from "../providers/turn-notice";
+import { DuskGradient } from "../ui/dusk-gradient";
+import { useBottomPadding } from "../ui/use-bottom-padding";
+import { ChatBody } from "./chat-body";
+import { ChatHeader } from "./chat-header";
+import { Composer, type ComposerHandle } from "./composer";
+import type { MessageListHandle } from "./message-list";
+import { useMessageActions } from "./use-message-actions";
+import { WarningStrip } from "./warning-strip";
+
+const TURN_OPTIONS: TurnOptions = {
+	// A screen reader gets the reply once it is whole, because each token would interrupt the previous one.
+	onProgress(progress) {
+		if (progress.status === "done")
+			AccessibilityInfo.announceForAccessibility(removeMarkdownMarks(progress.text));
+		if (progress.status === "error")
+			AccessibilityInfo.announceForAccessibility(describeChatError(progress.errorCode).title);
+	},
+};
+
+interface ChatScreenProps {
+	conversationId: string;
+	/** The message to open at, in place of the latest. */
+	initialMessageId: string | undefined;
+}
+
+export function ChatScreen({ conversationId, initialMessageId }: ChatScreenProps): ReactElement {
+	const styles = useStyles();
+	const { scheme } = useTheme();
+	const client = useClient();
+	const { chat } = client;
+	const isOnline = useObservable(client.isOnline);
+	const summary = useStoreRow("conversations", conversationId);
+	const paddingBottom = useBottomPadding();
+	const composerRef = useRef<ComposerHandle>(null);
+	const listRef = useRef<MessageListHandle>(null);
+	const [reloadCount, setReloadCount] = useState(0);
+	const [isPickerOpen, setIsPickerOpen] = useState(false);
+	const openPicker = (): void => setIsPickerOpen(true);
+	const { requestTurn, refusalCode, clearRefusal, turnDialog } = useTurnRequest(conversationId);
+	const { dispatchAction, overlays } = useMessageActions(conversationId, {
+		onEdit: (edit) => composerRef.current?.startEditing(edit),
+		onRetry: (messageId) => requestTurn(() => chat.retryMessage(conversationId, messageId, TURN_OPTIONS)),
+		onSwitchProvider: openPicker,
+	});
+
+	async function submitMessage(text: string, editedMessageId: string | undefined): Promise<boolean> {
+		const isSent = await requestTurn(() =>
+			editedMessageId
+				? chat.editMessage(conversationId, editedMessageId, text, TURN_OPTIONS)
+				: chat.sendMessage(conversationId, text, TURN_OPTIONS),
+		);
+		if (isSent) listRef.current?.scrollToLatest();
+		return isSent;
+	}
+
+	return (
+		<View style={styles.screen}>
+			{scheme === "dark" && !summary?.snippet && <DuskGradient />}
+			<KeyboardAvoidingView
+				behavior="padding"
+				keyboardVerticalOffset={SPACING.sm - paddingBottom}
+				style={styles.content}
+			>
+				<ChatHeader conversationId={conversationId} title={summary?.title} onSwitchProvider={openPicker} />
+				{!isOnline && <WarningStrip icon={WifiOff} message="Offline. Only this phone’s model can answer." />}
+				<ChatBody
+					key={reloadCount}
+					ref={listRef}
+					conversationId={conversationId}
+					anchorMessageId={reloadCount === 0 ? initialMessageId : undefined}
+					dispatchAction={dispatchAction}
+					onReload={() => setReloadCount(reloadCount + 1)}
+					onSelectPrompt={(prompt) => composerRef.current?.prefillText(prompt)}
+				/>
+				<View style={[styles.footer, { paddingBottom }]}>
+					<TurnNotice refusalCode={refusalCode} onSwitchProvider={openPicker} onDismiss={clearRefusal} />
+					<Composer ref={composerRef} conversationId={conversationId} onSubmit={submitMessage} />
+				</View>
+			</KeyboardAvoidingView>
+			<ProviderPicker isOpen={isPickerOpen} onClose={() => setIsPickerOpen(false)} />
+			{turnDialog}
+			{overlays}
+		</View>
+	);
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+	screen: { flex: 1, backgroundColor: colors.background },
+	content: { flex: 1 },
+	footer: { gap: SPACING.sm, paddingHorizontal: SPACING.md, paddingTop: SPACING.sm },
+}));

@@ -1,0 +1,140 @@
+import { SUGGESTIONS } from "@amble/core/chat/suggestions";
+import ArrowUp from "lucide-react-native/icons/arrow-up";
+import AudioLines from "lucide-react-native/icons/audio-lines";
+import Square from "lucide-react-native/icons/square";
+import { type ReactElement, type Ref, useImperativeHandle, useRef } from "react";
+import { Keyboard, type TextInput as NativeTextInput, useWindowDimensions, View } from "react-native";
+import { useAndroidBack } from "../../hooks/use-android-back";
+import { useClient } from "../../hooks/use-client";
+import { createThemedStyles } from "../../theme/themed-styles";
+import { SPACING } from "../../theme/tokens";
+import { openWalk } from "../conversations/navigation";
+import { IconButton } from "../ui/icon-button";
+import { TextInput } from "../ui/text-input";
+import { CharacterCount } from "./character-count";
+import { EditBanner } from "./edit-banner";
+import { type MessageEdit, type SubmitMessage, useComposerState } from "./use-composer-state";
+import { useIsStreaming } from "./use-is-streaming";
+import { useReplyPreparation } from "./use-reply-preparation";
+
+const COMPOSER_HEIGHT = 52;
+const BORDER_WIDTH = 1;
+const LINE_HEIGHT = 22;
+const SEND_BUTTON_SIZE = 38;
+/** Leaves part of the list in view above the keyboard. */
+const MAX_INPUT_WINDOW_FRACTION = 0.2;
+
+export interface ComposerHandle {
+	/** Inserts a suggestion before any typed text, in place of an earlier suggestion. */
+	prefillText(prefix: string): void;
+	startEditing(edit: MessageEdit): void;
+}
+
+interface ComposerProps {
+	ref: Ref<ComposerHandle>;
+	conversationId: string;
+	onSubmit: SubmitMessage;
+}
+
+/** Owns the typed text, so that a keystroke renders nothing outside the composer. */
+export function Composer({ ref, conversationId, onSubmit }: ComposerProps): ReactElement {
+	const styles = useStyles();
+	const { chat } = useClient();
+	const maxHeight = useWindowDimensions().height * MAX_INPUT_WINDOW_FRACTION;
+	const inputRef = useRef<NativeTextInput>(null);
+	const { text, isEditing, setText, setEdit, submitText } = useComposerState(conversationId, onSubmit);
+	const isStreaming = useIsStreaming(conversationId);
+	const cancelEditing = (): void => setEdit(undefined);
+
+	useReplyPreparation(conversationId, isStreaming);
+	useAndroidBack(isEditing, cancelEditing);
+	useImperativeHandle(ref, () => ({
+		prefillText(prefix) {
+			const previousPrefix = SUGGESTIONS.find(({ prompt }) => text.startsWith(prompt))?.prompt ?? "";
+			setText(prefix + text.slice(previousPrefix.length));
+			inputRef.current?.focus();
+		},
+		startEditing(edit) {
+			setEdit(edit);
+			inputRef.current?.focus();
+		},
+	}));
+
+	return (
+		<>
+			{isEditing && <EditBanner onCancel={cancelEditing} />}
+			<CharacterCount text={text} />
+			<View style={styles.row}>
+				<View style={styles.field}>
+					<TextInput
+						ref={inputRef}
+						aria-label="Message"
+						placeholder="Message"
+						multiline
+						value={text}
+						style={[styles.input, { maxHeight }]}
+						onChangeText={setText}
+					/>
+					<View style={styles.buttons}>
+						{isStreaming && !isEditing ? (
+							<IconButton
+								icon={Square}
+								label="Stop"
+								variant="primary"
+								size={SEND_BUTTON_SIZE}
+								iconSize={14}
+								isIconFilled
+								onPress={() => chat.stopReplies(conversationId)}
+							/>
+						) : (
+							<IconButton
+								icon={ArrowUp}
+								label="Send"
+								variant="primary"
+								size={SEND_BUTTON_SIZE}
+								disabled={text.trim() === ""}
+								onPress={submitText}
+							/>
+						)}
+					</View>
+				</View>
+				<IconButton
+					icon={AudioLines}
+					label="Walk & Talk"
+					variant="accent"
+					size={COMPOSER_HEIGHT}
+					iconSize={22}
+					onPress={() => {
+						Keyboard.dismiss();
+						openWalk(conversationId);
+					}}
+				/>
+			</View>
+		</>
+	);
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+	row: { flexDirection: "row", alignItems: "flex-end", gap: SPACING.sm },
+	field: {
+		flex: 1,
+		flexDirection: "row",
+		alignItems: "flex-end",
+		borderRadius: COMPOSER_HEIGHT / 2,
+		borderWidth: BORDER_WIDTH,
+		borderColor: colors.hairline,
+		backgroundColor: colors.card,
+	},
+	input: {
+		flex: 1,
+		paddingStart: 18,
+		paddingVertical: (COMPOSER_HEIGHT - LINE_HEIGHT) / 2 - BORDER_WIDTH,
+		lineHeight: LINE_HEIGHT,
+	},
+	buttons: {
+		height: COMPOSER_HEIGHT - 2 * BORDER_WIDTH,
+		flexDirection: "row",
+		alignItems: "center",
+		paddingEnd: 6,
+	},
+}));

@@ -1,0 +1,74 @@
+import { getProviderKind, getProviderName } from "@amble/core/providers/provider-ids";
+import Cloud from "lucide-react-native/icons/cloud";
+import Monitor from "lucide-react-native/icons/monitor";
+import Smartphone from "lucide-react-native/icons/smartphone";
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
+import { createThemedStyles } from "../../theme/themed-styles";
+import { GUTTER, RADIUS, SPACING } from "../../theme/tokens";
+import { COMPACT_MAX_FONT_SCALE } from "../../theme/typography";
+import { Badge } from "../ui/badge";
+import { Pressable, type PressableProps } from "../ui/pressable";
+import { Text } from "../ui/text";
+
+export const ESTIMATED_CARD_HEIGHT = 96;
+
+const PROVIDER_KIND_ICONS = { desktopHost: Monitor, onDevice: Smartphone, cloud: Cloud };
+
+interface ConversationCardProps extends Omit<PressableProps, "children" | "style"> {
+	title: ReactNode;
+	snippet: ReactNode;
+	snippetLineCount: number;
+	time: string;
+	/** Empty for a conversation with no messages. */
+	providerId: string;
+}
+
+export function ConversationCard({
+	title,
+	snippet,
+	snippetLineCount,
+	time,
+	providerId,
+	...pressableProps
+}: ConversationCardProps): ReactElement {
+	const styles = useStyles();
+
+	return (
+		<Pressable pressedScale={0.98} style={styles.card} {...pressableProps}>
+			<View style={styles.line}>
+				<Text weight="medium" numberOfLines={1} style={styles.mainText}>
+					{title}
+				</Text>
+				<Text variant="caption" color="mutedText" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+					{time}
+				</Text>
+			</View>
+			<View style={styles.line}>
+				<Text variant="secondary" color="mutedText" numberOfLines={snippetLineCount} style={styles.mainText}>
+					{snippet}
+				</Text>
+				{providerId !== "" && (
+					<Badge
+						label={getProviderName(providerId)}
+						icon={PROVIDER_KIND_ICONS[getProviderKind(providerId)]}
+					/>
+				)}
+			</View>
+		</Pressable>
+	);
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+	card: {
+		gap: 6,
+		marginHorizontal: GUTTER,
+		marginVertical: 5,
+		paddingHorizontal: 18,
+		paddingVertical: SPACING.lg,
+		borderRadius: RADIUS.card,
+		backgroundColor: colors.card,
+	},
+	line: { flexDirection: "row", alignItems: "center", gap: SPACING.md, minHeight: 24 },
+	mainText: { flex: 1, textAlign: "left" },
+}));

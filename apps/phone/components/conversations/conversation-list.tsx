@@ -1,0 +1,63 @@
+import { getGreeting } from "@amble/core/utilities/time-format";
+import { LegendList } from "@legendapp/list/react-native";
+import { type ReactElement, useRef } from "react";
+import { StyleSheet, View } from "react-native";
+import { GUTTER, SPACING } from "../../theme/tokens";
+import { Text } from "../ui/text";
+import { useBottomPadding } from "../ui/use-bottom-padding";
+import { ESTIMATED_CARD_HEIGHT } from "./conversation-card";
+import { ConversationRow } from "./conversation-row";
+import { START_BAR_HEIGHT, StartBar } from "./start-bar";
+import { SyncStatusLine } from "./sync-status-line";
+import type { OpenConversationOverlay } from "./use-conversation-actions";
+import { useNowMs } from "./use-now-ms";
+
+interface ConversationListProps {
+	conversationIds: string[];
+	openOverlay: OpenConversationOverlay;
+}
+
+export function ConversationList({ conversationIds, openOverlay }: ConversationListProps): ReactElement {
+	const nowMs = useNowMs();
+	const paddingBottom = useBottomPadding() + START_BAR_HEIGHT;
+	const closeSwipedRowRef = useRef<() => void>(undefined);
+
+	return (
+		<>
+			<LegendList
+				aria-label="Conversations"
+				data={conversationIds}
+				extraData={nowMs}
+				keyExtractor={(conversationId) => conversationId}
+				renderItem={({ item }) => (
+					<ConversationRow
+						conversationId={item}
+						nowMs={nowMs}
+						closeSwipedRowRef={closeSwipedRowRef}
+						openOverlay={openOverlay}
+					/>
+				)}
+				ListHeaderComponent={
+					<View style={styles.header}>
+						<Text role="heading" variant="title" isCentered>
+							{getGreeting(nowMs)}
+						</Text>
+						<SyncStatusLine />
+					</View>
+				}
+				estimatedItemSize={ESTIMATED_CARD_HEIGHT}
+				recycleItems={false}
+				showImmediately
+				keyboardDismissMode="on-drag"
+				style={styles.list}
+				contentContainerStyle={{ paddingBottom }}
+			/>
+			<StartBar />
+		</>
+	);
+}
+
+const styles = StyleSheet.create({
+	list: { flex: 1 },
+	header: { gap: SPACING.xs, paddingHorizontal: GUTTER, paddingTop: 22, paddingBottom: SPACING.md },
+});

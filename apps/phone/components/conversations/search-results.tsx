@@ -1,0 +1,80 @@
+import type { SearchUpdate } from "@amble/core/conversations/search";
+import { formatCount } from "@amble/core/utilities/count-format";
+import { formatListTime } from "@amble/core/utilities/time-format";
+import { LegendList } from "@legendapp/list/react-native";
+import SearchX from "lucide-react-native/icons/search-x";
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { SPACING } from "../../theme/tokens";
+import { HeroIcon } from "../ui/hero-icon";
+import { StatusMessage } from "../ui/status-message";
+import { Text } from "../ui/text";
+import { useBottomPadding } from "../ui/use-bottom-padding";
+import { ConversationCard, ESTIMATED_CARD_HEIGHT } from "./conversation-card";
+import { HighlightedText } from "./highlighted-text";
+import { openChat } from "./navigation";
+import { useNowMs } from "./use-now-ms";
+import { useSearch } from "./use-search";
+
+function describeSearch({ status, results }: SearchUpdate): string {
+	const resultCount = formatCount(results.length, "result");
+	const descriptions = {
+		searching: "Searching…",
+		complete: resultCount,
+		limitReached: `The first ${resultCount}. Add a word to narrow them down.`,
+		failed: "Some conversations couldn’t be read. Search again to retry.",
+	};
+	return descriptions[status];
+}
+
+export function SearchResults({ query }: { query: string }): ReactElement {
+	const search = useSearch(query);
+	const nowMs = useNowMs();
+	const paddingBottom = useBottomPadding();
+
+	if (search.status === "complete" && search.results.length === 0) {
+		return (
+			<StatusMessage
+				illustration={<HeroIcon icon={SearchX} tone="neutral" />}
+				title="No results"
+				detail="No title or message matches. Check the spelling, or try fewer words."
+			/>
+		);
+	}
+
+	return (
+		<LegendList
+			key={search.query}
+			data={search.results}
+			extraData={nowMs}
+			keyExtractor={(result) => result.id}
+			renderItem={({ item }) => (
+				<ConversationCard
+					title={<HighlightedText segments={item.title} />}
+					snippet={<HighlightedText segments={item.snippet} />}
+					snippetLineCount={3}
+					time={formatListTime(item.timestamp, nowMs)}
+					providerId={item.providerId}
+					onPress={() => openChat(item.conversationId, item.messageId)}
+				/>
+			)}
+			ListHeaderComponent={
+				<Text aria-live="polite" variant="secondary" color="mutedText" style={styles.summary}>
+					{describeSearch(search)}
+				</Text>
+			}
+			estimatedItemSize={ESTIMATED_CARD_HEIGHT}
+			recycleItems
+			showImmediately
+			keyboardDismissMode="on-drag"
+			keyboardShouldPersistTaps="handled"
+			style={styles.list}
+			contentContainerStyle={{ paddingBottom }}
+		/>
+	);
+}
+
+const styles = StyleSheet.create({
+	list: { flex: 1 },
+	summary: { paddingHorizontal: 34, paddingTop: SPACING.lg, paddingBottom: SPACING.xs },
+});

@@ -1,0 +1,64 @@
+import { describeChatError } from "@amble/core/chat/error-descriptions";
+import { selectProvider } from "@amble/core/providers/provider-settings";
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useClient } from "../../hooks/use-client";
+import { useObservable } from "../../hooks/use-observable";
+import { Button } from "../ui/button";
+import { Notice } from "../ui/notice";
+
+interface SyncHelpProps {
+	status: "paused" | "unreachable" | "storageFailed";
+	hostName: string;
+}
+
+/** Says why sync is not running, and offers the way to resume it. */
+export function SyncHelp({ status, hostName }: SyncHelpProps): ReactElement {
+	const { database, hostConnection } = useClient();
+	const isConnecting = useObservable(hostConnection.state).status === "connecting";
+	const retryButton = (
+		<Button label="Try again" size="small" isBusy={isConnecting} onPress={() => hostConnection.reconnect()} />
+	);
+
+	switch (status) {
+		case "paused":
+			return (
+				<Notice
+					title="Another provider is answering"
+					detail={`Conversations sync while ${hostName} is your provider. Until then, everything is saved on this phone.`}
+				>
+					<Button
+						label="Switch to Desktop"
+						size="small"
+						onPress={() => selectProvider(database.store, "desktopHost")}
+					/>
+				</Notice>
+			);
+		case "unreachable":
+			return (
+				<Notice
+					tone="warning"
+					title="Your desktop isn’t answering"
+					detail={`${describeChatError("host_unreachable").detail} If its address changed, pair again.`}
+				>
+					{retryButton}
+					<Button
+						label="Pair again"
+						variant="raised"
+						size="small"
+						onPress={() => router.navigate("/pairing")}
+					/>
+				</Notice>
+			);
+		case "storageFailed":
+			return (
+				<Notice
+					tone="error"
+					title="A device may be out of space"
+					detail={`Free some up on this phone or on ${hostName}, then try again. Nothing is lost.`}
+				>
+					{retryButton}
+				</Notice>
+			);
+	}
+}

@@ -1,0 +1,63 @@
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import ChevronUp from "lucide-react-native/icons/chevron-up";
+import { type ReactElement, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { useHostPairing } from "../../hooks/use-store";
+import { SPACING } from "../../theme/tokens";
+import { Icon } from "../ui/icon";
+import { Pressable } from "../ui/pressable";
+import { ProgressBar } from "../ui/progress-bar";
+import { StatusDot } from "../ui/status-dot";
+import { Text } from "../ui/text";
+import { describeSyncStatus } from "./sync-descriptions";
+import { SyncHelp } from "./sync-help";
+import { useSettledSyncStatus } from "./use-settled-sync-status";
+
+export function SyncStatusLine(): ReactElement {
+	const syncStatus = useSettledSyncStatus();
+	const hostName = useHostPairing()?.hostName || "your desktop";
+	const [isExpanded, setIsExpanded] = useState(false);
+	const { status } = syncStatus;
+	const { tone, label } = describeSyncStatus(syncStatus, hostName);
+	const hasHelp = status === "paused" || status === "unreachable" || status === "storageFailed";
+
+	const summary = (
+		<>
+			{status !== "notPaired" && <StatusDot tone={tone} />}
+			<Text variant="secondary" color="mutedText" isCentered style={styles.label}>
+				{label}
+			</Text>
+		</>
+	);
+
+	return (
+		<View style={styles.container}>
+			{hasHelp ? (
+				<Pressable
+					aria-expanded={isExpanded}
+					hitSlop={SPACING.md}
+					style={styles.line}
+					onPress={() => setIsExpanded(!isExpanded)}
+				>
+					{summary}
+					<Icon icon={isExpanded ? ChevronUp : ChevronDown} size={16} color="mutedText" />
+				</Pressable>
+			) : (
+				<View style={styles.line}>{summary}</View>
+			)}
+			{status === "syncing" && (
+				<View style={styles.progress}>
+					<ProgressBar label="Sync progress" fraction={syncStatus.percent / 100} />
+				</View>
+			)}
+			{hasHelp && isExpanded && <SyncHelp status={status} hostName={hostName} />}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	container: { alignSelf: "stretch", gap: SPACING.md },
+	line: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: 6 },
+	label: { flexShrink: 1 },
+	progress: { width: 180, alignSelf: "center" },
+});
