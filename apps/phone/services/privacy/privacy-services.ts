@@ -10,7 +10,7 @@ export interface PrivacyServices {
 	deleteCachedFiles(): void;
 	/** Opens the file picker. Resolves with undefined if the user cancels. */
 	pickFile(): Promise<InputFile | undefined>;
-	/** Asks for biometrics, with the device passcode as the fallback. */
+	/** Asks for biometrics, with the device passcode as the fallback. Never rejects. */
 	authenticateUser(promptMessage: string): Promise<AuthenticationResult>;
 	setHiddenInAppSwitcher(isHidden: boolean): Promise<void>;
 }
