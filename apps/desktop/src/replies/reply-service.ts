@@ -1,0 +1,117 @@
+import { ChatError, type ChatErrorCode, getChatErrorCode } from "@amble/core/chat/chat-error";
+import { setDraft } from "@amble/core/chat/drafts";
+import { createReplyGenerator, type ReplyGenerator } from "@amble/core/chat/reply-generator";
+import type { Preparation, ReplyRequest } from "@amble/core/connection/events";
+import type { ChatProvider } from "@amble/core/providers/chat-provider";
+import type { Database } from "@amble/core/store/database";
+import type { Message } from "@amble/core/store/entities";
+import type { RunnerService } from "../runners/runner-service";
+import { createReplyPreparer } from "./reply-preparer";
+
+const MAX_CONCURRENT_REPLY_COUNT = 8;
+
+/** Generates the replies of the window and of every phone. */
+export interface ReplyService extends Pick<ReplyGenerator, "listRunningReplies" | "subscribe" | "close"> {
+	/**
+	 * Merges the rows of `request`, and starts the reply if it is stored as pending and is not running. Resolves
+	 * with the stored reply if that had already finished. Rejects if storage fails.
+	 */
+	requestReply(request: ReplyRequest, source: "local" | "peer"): Promise<Message | undefined>;
+	/** Also stops a reply whose request is still being stored. */
+	stopReply(replyId: string): void;
+	/** Does nothing while a real request needs the runner. `owner` identifies the socket or window that asks. */
+	prepareReply(owner: object, preparation: Preparation): void;
+}
+
+function createFailingProvider(code: ChatErrorCode): ChatProvider {
+	return {
+		streamReply() {
+			throw new ChatError(code);
+		},
+	};
+}
+
+export function createReplyService(database: Database, runner: RunnerService): ReplyService {
+	const { history, store } = database;
+	const generator = createReplyGenerator(database);
+	const preparer = createReplyPreparer(runner);
+	const startingReplies = new Map<string, { isStopRequested: boolean }>();
+	let streamCount = 0;
+	let isClosed = false;
+
+	const runnerProvider: ChatProvider = {
+		streamReply(request) {
+			if (streamCount >= MAX_CONCURRENT_REPLY_COUNT) throw new ChatError("host_busy");
+			streamCount += 1;
+			request.signal.addEventListener("abort", () => {
+				streamCount -= 1;
+			});
+			return preparer.streamReply(request);
+		},
+	};
+
+	function isReplyActive(replyId: string): boolean {
+		return (
+			startingReplies.has(replyId) ||
+			generator.listRunningReplies().some(({ messageId }) => messageId === replyId)
+		);
+	}
+
+	async function selectProvider(model: string): Promise<{ model: string; provider: ChatProvider }> {
+		try {
+			return { model: await runner.resolveModel(model), provider: runnerProvider };
+		} catch (error) {
+			return { model, provider: createFailingProvider(getChatErrorCode(error)) };
+		}
+	}
+
+	async function startReply(
+		{ rows, reply, context }: ReplyRequest,
+		source: "local" | "peer",
+	): Promise<Message | undefined> {
+		await history.mergeRows([...rows, reply], source);
+		const { model, provider } = await selectProvider(reply.model);
+		const { messages } = await history.loadConversation(reply.conversationId);
+		const storedReply = messages.findLast(({ id }) => id === reply.id);
+		if (storedReply?.status !== "pending") return storedReply;
+		if (!isClosed) generator.startReply({ ...storedReply, model }, context, provider);
+		return undefined;
+	}
+
+	return {
+		async requestReply(request, source) {
+			const replyId = request.reply.id;
+			if (isReplyActive(replyId)) return undefined;
+			const startingReply = { isStopRequested: false };
+			startingReplies.set(replyId, startingReply);
+			// Without a draft, the window would show the pending row as interrupted.
+			setDraft(store, request.reply, "streaming");
+			try {
+				return await startReply(request, source);
+			} finally {
+				startingReplies.delete(replyId);
+				if (startingReply.isStopRequested) generator.stopReply(replyId);
+				if (!isReplyActive(replyId)) store.delRow("drafts", replyId);
+				// A cancellation may have been ignored while this request could still adopt the preparation.
+				preparer.abortPreparation();
+			}
+		},
+		stopReply(replyId) {
+			const startingReply = startingReplies.get(replyId);
+			if (startingReply) startingReply.isStopRequested = true;
+			else generator.stopReply(replyId);
+		},
+		prepareReply(owner, preparation) {
+			if (isClosed || startingReplies.size > 0 || streamCount > 0) return;
+			if (preparation.type === "cancel") preparer.cancelPreparation(owner);
+			else preparer.startPreparation(owner, preparation);
+		},
+		listRunningReplies: generator.listRunningReplies,
+		subscribe: generator.subscribe,
+		close() {
+			isClosed = true;
+			preparer.abortPreparation();
+			return generator.close();
+		},
+	};
+}
