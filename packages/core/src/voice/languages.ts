@@ -8,20 +8,26 @@ const CHINESE_LANGUAGE_NAMES: Record<string, string> = {
 	wuu: "Shanghainese",
 };
 
+const MAIN_REGIONS: Record<string, string> = { en: "US", pt: "BR", zh: "CN" };
+
 function splitLanguageTag(tag: string): { code: string; region: string | undefined } {
 	const [code = "", ...subtags] = tag.split(/[-_]/);
 	const region = subtags.find((subtag) => /^(?:[a-z]{2}|\d{3})$/i.test(subtag));
 	return { code: code.toLowerCase(), region: region?.toUpperCase() };
 }
 
-/** Returns 2 for the same language and region, 1 for the same language, and otherwise 0. */
-function getMatchScore(firstTag: string, secondTag: string): number {
-	const [first, second] = [splitLanguageTag(firstTag), splitLanguageTag(secondTag)];
-	const [firstCode, secondCode] = [first, second].map(({ code }) =>
-		code in CHINESE_LANGUAGE_NAMES ? "zh" : code,
-	);
-	if (firstCode !== secondCode) return 0;
-	return first.region === second.region ? 2 : 1;
+function getMacrolanguage(code: string): string {
+	return code in CHINESE_LANGUAGE_NAMES ? "zh" : code;
+}
+
+/** Ranks the requested region above the language's main region above any other. Another language is 0. */
+function getMatchScore(candidateTag: string, requestedTag: string): number {
+	const candidate = splitLanguageTag(candidateTag);
+	const requested = splitLanguageTag(requestedTag);
+	const language = getMacrolanguage(requested.code);
+	if (getMacrolanguage(candidate.code) !== language) return 0;
+	if (candidate.region === requested.region) return candidate.code === requested.code ? 4 : 3;
+	return candidate.region === (MAIN_REGIONS[language] ?? language.toUpperCase()) ? 2 : 1;
 }
 
 /** Returns the items in the language of `tag`, with those of its region first. */
@@ -30,7 +36,7 @@ export function filterByLanguage<Item>(
 	tag: string,
 	getTag: (item: Item) => string,
 ): Item[] {
-	return [2, 1].flatMap((score) => items.filter((item) => getMatchScore(getTag(item), tag) === score));
+	return [4, 3, 2, 1].flatMap((score) => items.filter((item) => getMatchScore(getTag(item), tag) === score));
 }
 
 export function listVoicesForLanguage(voices: readonly Voice[], tag: string): Voice[] {
