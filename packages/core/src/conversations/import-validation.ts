@@ -1,0 +1,72 @@
+import { z } from "zod";
+import { type Conversation, conversationSchema, type Message, messageSchema } from "../store/entities";
+import type { Settings } from "../store/schema";
+import { createEventLoopYielder } from "../utilities/time-slicing";
+import { EXPORT_FORMAT, EXPORT_VERSION, portableSettingsSchema } from "./export-format";
+import type { ProgressListener } from "./files";
+import { ImportError } from "./import-error";
+
+const markerSchema = z.object({ format: z.literal(EXPORT_FORMAT) });
+const versionSchema = z.object({ version: z.int().positive() });
+const documentSchema = portableSettingsSchema.extend({
+	conversations: z.array(z.unknown()),
+	messages: z.array(z.unknown()),
+});
+
+export interface ExportedConversation {
+	conversation: Conversation;
+	messages: Message[];
+}
+
+export interface ExportContent {
+	settings: Partial<Settings>;
+	conversations: ExportedConversation[];
+}
+
+function parseValue<Value>(schema: z.ZodType<Value>, value: unknown, path: PropertyKey[] = []): Value {
+	const result = schema.safeParse(value);
+	if (result.success) return result.data;
+	throw new ImportError(
+		"invalid_value",
+		z.core.toDotPath([...path, ...(result.error.issues[0]?.path ?? [])]),
+	);
+}
+
+/** Rejects with an ImportError. Tombstones are dropped, so that no file can delete stored data. */
+export async function validateImportDocument(
+	document: unknown,
+	onProgress: ProgressListener,
+): Promise<ExportContent> {
+	if (!markerSchema.safeParse(document).success) throw new ImportError("not_an_export");
+	if (parseValue(versionSchema, document).version > EXPORT_VERSION) throw new ImportError("newer_version");
+	const { settings, voiceSettings, conversations, messages } = parseValue(documentSchema, document);
+	const yieldToEventLoop = createEventLoopYielder();
+
+	const conversationsById = new Map<string, ExportedConversation>();
+	for (const [index, value] of conversations.entries()) {
+		// `lastProviderId` derives from the messages, and is empty in the stored row.
+		const conversation = {
+			...parseValue(conversationSchema, value, ["conversations", index]),
+			lastProviderId: "",
+		};
+		conversationsById.set(conversation.id, { conversation, messages: [] });
+		await yieldToEventLoop();
+	}
+
+	const messageIds = new Set<string>();
+	for (const [index, value] of messages.entries()) {
+		const message = parseValue(messageSchema, value, ["messages", index]);
+		const parent = conversationsById.get(message.conversationId);
+		if (!parent) throw new ImportError("invalid_value", `messages[${index}].conversationId`);
+		if (messageIds.has(message.id)) throw new ImportError("invalid_value", `messages[${index}].id`);
+		messageIds.add(message.id);
+		if (!message.deleted) parent.messages.push(message);
+		onProgress((index + 1) / messages.length);
+		await yieldToEventLoop();
+	}
+
+	return {
+		settings: { ...settings, ...voiceSettings },
+		conversations: [...conversationsById.values()].filter(({ conversation }) => !conversation.deleted),
+	};
+}
