@@ -1,23 +1,18 @@
+import { debounce } from "es-toolkit/function";
 import { type AppWindow, getGlobal } from "./load-ui";
+import { NO_NOTICE, type ToastContent } from "./structs";
 
 const TOAST_DURATION_MS = 5_000;
 
-interface Toast {
-	tone: "success" | "warning" | "error";
-	title: string;
-	detail: string;
-}
-
-export type ShowToast = (toast: Toast) => void;
+export type ShowToast = (content: ToastContent) => void;
 
 export function bindToast(appWindow: AppWindow): ShowToast {
-	const toastState = getGlobal<{ content: Toast }>(appWindow, "ToastState");
-	let timer: NodeJS.Timeout | undefined;
-	return (toast) => {
-		toastState.content = toast;
-		clearTimeout(timer);
-		timer = setTimeout(() => {
-			toastState.content = { ...toast, title: "" };
-		}, TOAST_DURATION_MS).unref();
+	const toastState = getGlobal<{ content: ToastContent }>(appWindow, "ToastState");
+	const scheduleHide = debounce(() => {
+		toastState.content = { ...NO_NOTICE, tone: "neutral" };
+	}, TOAST_DURATION_MS);
+	return (content) => {
+		toastState.content = content;
+		scheduleHide();
 	};
 }

@@ -4,6 +4,7 @@ import type { Settings, TableId } from "@amble/core/store/schema";
 import { createObservable, type Observable, type WritableObservable } from "@amble/core/utilities/observable";
 import type { DesktopApp } from "../desktop-app";
 import { FileDialogError } from "../services/file-dialogs";
+import { FileWriteError } from "../services/files";
 import { bindCallbacks, type CallbackHandlers } from "./bind-callbacks";
 import { bindDialogs, type Dialogs } from "./dialogs";
 import { type AppWindow, getGlobal } from "./load-ui";
@@ -32,6 +33,8 @@ export interface WindowContext {
 	screen: WritableObservable<Screen>;
 	/** False while the window is closed or minimized. */
 	isOnScreen: Observable<boolean>;
+	/** Changes once a minute, for texts such as "3 minutes ago". */
+	currentMinute: Observable<number>;
 	dialogs: Dialogs;
 	showToast: ShowToast;
 	/** Returns false if the system has no program for `url`. */
@@ -59,11 +62,17 @@ function describeError(error: unknown): ErrorDescription {
 		const detail = process.platform === "linux" ? "Install zenity, then try again." : "Try again.";
 		return { title: "The file chooser didn’t open", detail };
 	}
+	if (error instanceof FileWriteError) {
+		return { title: "The file wasn’t saved", detail: "Choose another folder, or free up some space." };
+	}
 	process.stderr.write(`${error instanceof Error ? error.stack : error}\n`);
 	return { title: "Something went wrong", detail: "Try again. If it keeps happening, restart Amble." };
 }
 
-export function createWindowContext(appWindow: AppWindow, isOnScreen: Observable<boolean>): WindowContext {
+export function createWindowContext(
+	appWindow: AppWindow,
+	polledValues: Pick<WindowContext, "isOnScreen" | "currentMinute">,
+): WindowContext {
 	const showToast = bindToast(appWindow);
 	const reportError = (error: unknown): void => showToast({ tone: "error", ...describeError(error) });
 	const navigation = getGlobal<Navigation>(appWindow, "Navigation");
@@ -74,7 +83,7 @@ export function createWindowContext(appWindow: AppWindow, isOnScreen: Observable
 	bindCallbacks(navigation, { open_screen: screen.setValue }, reportError);
 	return {
 		screen,
-		isOnScreen,
+		...polledValues,
 		dialogs: bindDialogs(appWindow, reportError),
 		showToast,
 		openUrl: (url) => navigation.open_url(url),

@@ -1,0 +1,83 @@
+import { listStreamingReplyIds } from "@amble/core/chat/drafts";
+import { SUGGESTIONS, type Suggestion } from "@amble/core/chat/suggestions";
+import { getNewConversationId, listConversationIds } from "@amble/core/conversations/actions";
+import { UNTITLED_CONVERSATION_TITLE } from "@amble/core/store/conversation-summary";
+import { findRow } from "@amble/core/store/schema";
+import { createObservable, type Observable } from "@amble/core/utilities/observable";
+import type { BindingContext } from "../window-context";
+import { bindComposer, type Composer } from "./bind-composer";
+import { bindMessages } from "./bind-messages";
+import { bindPreparation } from "./bind-preparation";
+import { type ConversationAction, runConversationAction } from "./conversation-actions";
+
+interface ChatGlobal {
+	title: string;
+	is_stored: boolean;
+	suggestions: readonly Suggestion[];
+	run_action(action: ConversationAction): void;
+	reload(): void;
+}
+
+export interface ChatScreen {
+	conversationId: Observable<string>;
+	composer: Composer;
+	openConversation(conversationId: string, anchorMessageId?: string): void;
+	openNewConversation(): void;
+}
+
+export function bindChatScreen(context: BindingContext): ChatScreen {
+	const { database } = context.app;
+	const { store } = database;
+	const chatGlobal = context.getGlobal<ChatGlobal>("Chat");
+	const conversationId = createObservable(listConversationIds(store)[0] ?? getNewConversationId(database));
+	const isStreaming = createObservable(false);
+	const composer = bindComposer(context, conversationId, isStreaming);
+	const { loadMessages } = bindMessages(context, conversationId, composer);
+
+	function selectConversation(selectedId: string, anchorMessageId?: string): void {
+		conversationId.setValue(selectedId);
+		loadMessages(anchorMessageId);
+		composer.requestFocus();
+	}
+
+	function openConversation(selectedId: string, anchorMessageId?: string): void {
+		selectConversation(selectedId, anchorMessageId);
+		context.screen.setValue("chat");
+	}
+
+	function showHeader(): void {
+		const summary = findRow(store, "conversations", conversationId.getValue());
+		chatGlobal.title = summary?.title ?? UNTITLED_CONVERSATION_TITLE;
+		chatGlobal.is_stored = summary !== undefined;
+	}
+
+	function updateStreaming(): void {
+		isStreaming.setValue(listStreamingReplyIds(store, conversationId.getValue()).length > 0);
+	}
+
+	context.observeValue(conversationId, showHeader);
+	context.observeValue(conversationId, updateStreaming);
+	context.observeTable("drafts", updateStreaming);
+	context.observeTable("conversations", () => {
+		const wasStored = chatGlobal.is_stored;
+		showHeader();
+		// Either device deleted the conversation. TinyBase ignores a write inside a listener, hence the microtask.
+		if (wasStored && !chatGlobal.is_stored)
+			queueMicrotask(() => selectConversation(getNewConversationId(database)));
+	});
+	bindPreparation(context, conversationId, isStreaming);
+
+	chatGlobal.suggestions = SUGGESTIONS;
+	context.bindCallbacks(chatGlobal, {
+		run_action: (action) => runConversationAction(context, action, conversationId.getValue()),
+		reload: () => selectConversation(conversationId.getValue()),
+	});
+	loadMessages();
+
+	return {
+		conversationId,
+		composer,
+		openConversation,
+		openNewConversation: () => openConversation(getNewConversationId(database)),
+	};
+}

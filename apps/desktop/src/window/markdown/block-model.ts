@@ -1,0 +1,77 @@
+import { createMarkdownParser } from "@amble/core/chat/markdown-blocks";
+import { type Model, StyledText } from "slint-ui";
+import { ListModel } from "../list-model";
+import { type Block, flattenTokens } from "./blocks";
+import { colorMarkup, type RichText } from "./markup";
+
+const STREAM_CURSOR_MARKUP = `&#160;${colorMarkup("●", "#ff7a6b")}`;
+
+interface TextRow {
+	styled_text: StyledText;
+	plain_text: string;
+}
+
+/** The `Block` struct of ui/screens/chat/state.slint. */
+interface BlockRow extends TextRow {
+	kind: Block["kind"];
+	heading_level: number;
+	marker: string;
+	list_depth: number;
+	is_quoted: boolean;
+	language: string;
+	columns: { width: number; alignment: string }[];
+	rows: TextRow[][];
+}
+
+export interface BlockModel {
+	rows: Model<BlockRow>;
+	/** Updates only the blocks that differ from those of the previous text. */
+	setText(text: string, isStreaming: boolean): void;
+}
+
+/** Slint rejects markup that holds a private-use character which it reserves. */
+export function createStyledText({ markup, plainText }: RichText): StyledText {
+	try {
+		return StyledText.fromMarkdown(markup);
+	} catch {
+		return StyledText.fromPlainText(plainText);
+	}
+}
+
+function createTextRow(text: RichText): TextRow {
+	return { styled_text: createStyledText(text), plain_text: text.plainText };
+}
+
+function createBlockRow(block: Block): BlockRow {
+	const code = block.kind === "code" ? block.code : "";
+	return {
+		...createTextRow(block.kind === "text" ? block.text : { markup: "", plainText: code }),
+		kind: block.kind,
+		heading_level: block.kind === "text" ? block.headingLevel : 0,
+		marker: block.marker,
+		list_depth: block.listDepth,
+		is_quoted: block.isQuoted,
+		language: block.kind === "code" ? block.language : "",
+		columns: block.kind === "table" ? block.columns : [],
+		rows: block.kind === "table" ? block.rows.map((cells) => cells.map(createTextRow)) : [],
+	};
+}
+
+function appendCursor(blocks: Block[]): Block[] {
+	const lastBlock = blocks.at(-1);
+	if (lastBlock?.kind !== "text") return blocks;
+	const text = { ...lastBlock.text, markup: lastBlock.text.markup + STREAM_CURSOR_MARKUP };
+	return blocks.with(-1, { ...lastBlock, text });
+}
+
+export function createBlockModel(): BlockModel {
+	const parseMarkdown = createMarkdownParser();
+	const rows = new ListModel(createBlockRow);
+	return {
+		rows,
+		setText(text, isStreaming) {
+			const blocks = flattenTokens(parseMarkdown(text));
+			rows.setItems(isStreaming ? appendCursor(blocks) : blocks);
+		},
+	};
+}

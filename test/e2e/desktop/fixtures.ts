@@ -1,0 +1,115 @@
+import { mkdtemp, rm } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import path from "node:path";
+import type { Database } from "@amble/core/store/database";
+import { test as baseTest, expect } from "@playwright/test";
+import type { DesktopServices } from "../../../apps/desktop/src/desktop-session";
+import { openDesktopServices } from "../../../apps/desktop/src/services/desktop-services";
+import { openSecretFile } from "../../../apps/desktop/src/services/secret-location";
+import { type FakeRunner, startFakeRunner } from "../../fakes/fake-runner";
+import { openTestDatabase } from "../../support/test-database";
+import { type Environment, hasExited, startProcess, stopProcess } from "./support/processes";
+import { startVirtualDesktop, type VirtualDesktop } from "./support/virtual-desktop";
+import { createWindowDriver, type WindowDriver } from "./support/window-driver";
+
+const MAIN_PATH = path.join(__dirname, "../../../apps/desktop/src/main.ts");
+
+interface LaunchOptions {
+	entryPath?: string;
+	environment?: Environment;
+}
+
+export interface Desktop extends WindowDriver {
+	/** A temporary directory, which holds the data directory. */
+	workDirectory: string;
+	/** Opens the app's stored data. The app must not be running. */
+	withDatabase<Result>(
+		action: (database: Database, services: DesktopServices) => Promise<Result>,
+	): Promise<Result>;
+	/** Starts the real app, and resolves once its window has the focus. */
+	launch(options?: LaunchOptions): Promise<void>;
+	quit(): Promise<void>;
+	isRunning(): boolean;
+}
+
+export const test = baseTest.extend<
+	{ runner: FakeRunner; desktop: Desktop },
+	{ virtualDesktop: VirtualDesktop }
+>({
+	virtualDesktop: [
+		// biome-ignore lint/correctness/noEmptyPattern: Playwright reads a fixture's dependencies from this pattern.
+		async ({}, use) => {
+			const virtualDesktop = await startVirtualDesktop();
+			await use(virtualDesktop);
+			await virtualDesktop.close();
+		},
+		{ scope: "worker" },
+	],
+
+	// biome-ignore lint/correctness/noEmptyPattern: Playwright reads a fixture's dependencies from this pattern.
+	async runner({}, use) {
+		const runner = await startFakeRunner();
+		await use(runner);
+		await runner.stop();
+	},
+
+	async desktop({ virtualDesktop, runner }, use, testInfo) {
+		const driver = createWindowDriver(virtualDesktop);
+		const workDirectory = await mkdtemp(path.join(tmpdir(), "amble-"));
+		const dataDirectory = path.join(workDirectory, "data");
+		const flags = [
+			"--data-directory",
+			dataDirectory,
+			"--runner-url",
+			runner.url,
+			"--listen-address",
+			"127.0.0.1",
+			"--port",
+			"0",
+		];
+		const children: ReturnType<typeof startProcess>[] = [];
+		let errorOutput = "";
+
+		const desktop: Desktop = {
+			...driver,
+			workDirectory,
+			async withDatabase(action) {
+				const services = await openDesktopServices(dataDirectory, openSecretFile);
+				if (!services) throw new Error(`The data directory ${dataDirectory} is in use`);
+				const database = await openTestDatabase(services);
+				return action(database, services).finally(() => database.close().then(services.closeStorage));
+			},
+			async launch({ entryPath = MAIN_PATH, environment } = {}) {
+				const child = startProcess(process.execPath, ["--import", "tsx", entryPath, ...flags], {
+					...virtualDesktop.environment,
+					...environment,
+				});
+				child.stdout.resume();
+				child.stderr.on("data", (chunk) => {
+					errorOutput += chunk;
+				});
+				children.push(child);
+				await driver.activateWindow();
+				await driver.waitForLabel(/^(Sidebar|Recovery)$/);
+			},
+			async quit() {
+				await Promise.all(children.map(stopProcess));
+			},
+			isRunning: () => !children.every(hasExited),
+		};
+
+		// Neither runner may ever be called at its default URL, where the developer's own could answer.
+		await desktop.withDatabase((database) =>
+			database.saveRow("localRunnerConfigs", "alternative", { baseUrl: runner.url }),
+		);
+		await use(desktop);
+		if (testInfo.status !== "passed" && (await driver.isWindowVisible())) {
+			await driver.saveScreenshot(testInfo.outputPath("failure.png"));
+		}
+		await desktop.quit();
+		await rm(workDirectory, { recursive: true, force: true });
+		expect(errorOutput).toBe("");
+	},
+});
+
+export { expect };
