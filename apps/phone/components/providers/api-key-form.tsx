@@ -115,7 +115,7 @@ export function ApiKeyForm({ vendor, onSaved, onCancel }: ApiKeyFormProps): Reac
 					subtitle={new URL(keyPageUrl).hostname}
 					accessory="chevron"
 					onPress={() =>
-						openUrl(keyPageUrl).catch(() => showToast("No browser could open that page", "error"))
+						openUrl(keyPageUrl).catch(() => showToast("No app on this phone can open that link.", "error"))
 					}
 				/>
 			</ListSection>

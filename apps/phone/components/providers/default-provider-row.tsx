@@ -5,7 +5,7 @@ import type { ReactElement } from "react";
 import { useClient } from "../../hooks/use-client";
 import { useStoreRow } from "../../hooks/use-store";
 import { ListRow } from "../ui/list-row";
-import { showStorageError } from "./show-storage-error";
+import { showStorageError } from "../ui/toast";
 
 export function DefaultProviderRow({ providerId }: { providerId: ProviderId }): ReactElement {
 	const { database } = useClient();

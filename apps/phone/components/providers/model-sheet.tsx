@@ -16,7 +16,7 @@ import { ListSection } from "../ui/list-section";
 import { Notice } from "../ui/notice";
 import { SearchField } from "../ui/search-field";
 import { Sheet } from "../ui/sheet";
-import { showStorageError } from "./show-storage-error";
+import { showStorageError } from "../ui/toast";
 
 export type ModelList =
 	| { status: "loading" }

@@ -5,6 +5,7 @@ import type { ReactElement } from "react";
 import { useClient } from "../../hooks/use-client";
 import { useProviderStatus } from "../../hooks/use-provider-status";
 import { useSelectProvider } from "../../hooks/use-select-provider";
+import { openChat } from "../conversations/navigation";
 import { Button } from "../ui/button";
 
 const CONVERSATION_ROUTE_NAMES = ["chat/[conversationId]", "walk/[conversationId]"];
@@ -16,7 +17,7 @@ export function OpenChatButton({ providerId }: { providerId: ProviderId }): Reac
 	const selectProvider = useSelectProvider();
 	const { name } = useProviderStatus(providerId);
 
-	function openChat(): void {
+	function startChat(): void {
 		selectProvider(providerId);
 		const routeNames = navigation.getState()?.routes.map((route) => route.name) ?? [];
 		const screenCount = routeNames
@@ -27,14 +28,14 @@ export function OpenChatButton({ providerId }: { providerId: ProviderId }): Reac
 			return;
 		}
 		router.dismissTo("/");
-		router.push(`/chat/${getNewConversationId(database)}`);
+		openChat(getNewConversationId(database));
 	}
 
 	return (
 		<Button
 			label={`Chat with ${providerId === "onDevice" ? "this model" : name}`}
 			size="large"
-			onPress={openChat}
+			onPress={startChat}
 		/>
 	);
 }

@@ -1,6 +1,6 @@
 import { CLOUD_VENDORS, type ProviderId } from "@amble/core/providers/provider-ids";
 import { formatDayPhrase } from "@amble/core/utilities/time-format";
-import { router } from "expo-router";
+import { router, useLocalSearchParams } from "expo-router";
 import { type ReactElement, useEffect, useState } from "react";
 import { useClient } from "../../hooks/use-client";
 import { useCurrentProviderId, useProviderStatus } from "../../hooks/use-provider-status";
@@ -16,7 +16,9 @@ export function ProvidersScreen(): ReactElement {
 	const { hostConnection } = useClient();
 	const currentProviderId = useCurrentProviderId();
 	const [initialProviderId] = useState(currentProviderId);
-	const newProviderId = currentProviderId === initialProviderId ? undefined : currentProviderId;
+	const { addedProviderId } = useLocalSearchParams<{ addedProviderId?: string }>();
+	const isJustSetUp = currentProviderId === addedProviderId || currentProviderId !== initialProviderId;
+	const newProviderId = isJustSetUp ? currentProviderId : undefined;
 
 	useEffect(() => {
 		void hostConnection.checkConnection();

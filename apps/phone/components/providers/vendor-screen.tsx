@@ -5,6 +5,7 @@ import KeyRound from "lucide-react-native/icons/key-round";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import Trash from "lucide-react-native/icons/trash";
 import { type ReactElement, useState } from "react";
+import { useAndroidBack } from "../../hooks/use-android-back";
 import { useClient } from "../../hooks/use-client";
 import { maskApiKey } from "../../hooks/use-provider-status";
 import { useServices } from "../../hooks/use-services";
@@ -15,11 +16,11 @@ import { playHaptic } from "../ui/haptics";
 import { ListRow } from "../ui/list-row";
 import { ListSection } from "../ui/list-section";
 import { Screen } from "../ui/screen";
+import { showStorageError } from "../ui/toast";
 import { ApiKeyForm } from "./api-key-form";
 import { DefaultProviderRow } from "./default-provider-row";
 import { KeyTestNotice } from "./key-test-notice";
 import { OpenChatButton } from "./open-chat-button";
-import { showStorageError } from "./show-storage-error";
 import { VENDOR_DETAILS } from "./vendor-details";
 import { VendorModelRow } from "./vendor-model-row";
 
@@ -31,6 +32,8 @@ export function VendorScreen({ vendor }: { vendor: CloudVendor }): ReactElement 
 	const [isTesting, setIsTesting] = useState(false);
 	const [testResult, setTestResult] = useState<KeyTestResult>();
 	const vendorName = PROVIDER_NAMES[vendor];
+
+	useAndroidBack(keyAction === "replace", endKeyAction);
 
 	function endKeyAction(): void {
 		setKeyAction(undefined);
