@@ -1,16 +1,16 @@
 import path from "node:path";
-import type { ErrorDescription } from "@amble/core/chat/error-descriptions";
 import { findModelFiles } from "../../services/audio/recognition/model-files";
 import type { RecognitionService } from "../../services/audio/recognition/recognition-service";
 import { choosePath } from "../../services/file-dialogs";
+import { NO_NOTICE, type NoticeText } from "../structs";
 import type { BindingContext } from "../window-context";
-import { describeDirectoryProblem, describeVoiceProblem, NO_PROBLEM } from "./voice-problems";
+import { describeDirectoryProblem, describeVoiceProblem } from "./voice-problems";
 
 interface SpeechModelGlobal {
 	is_setup_open: boolean;
 	is_checking: boolean;
 	name: string;
-	problem: ErrorDescription;
+	problem: NoticeText;
 	open_setup(): void;
 	close_setup(): void;
 	choose_directory(): void;
@@ -26,7 +26,7 @@ export function bindSpeechModel(
 	const speechModel = context.getGlobal<SpeechModelGlobal>("SpeechModel");
 	let pendingAction: (() => void) | undefined;
 
-	function openSetup(problem: ErrorDescription, action?: () => void): void {
+	function openSetup(problem: NoticeText, action?: () => void): void {
 		pendingAction = action;
 		speechModel.problem = problem;
 		speechModel.is_setup_open = true;
@@ -37,7 +37,7 @@ export function bindSpeechModel(
 		speechModel.is_setup_open = false;
 	}
 
-	async function findProblem(modelDirectory: string): Promise<ErrorDescription | undefined> {
+	async function findProblem(modelDirectory: string): Promise<NoticeText | undefined> {
 		const lookup = await findModelFiles(modelDirectory);
 		if (lookup.status !== "found") return describeDirectoryProblem(lookup);
 		const failure = await recognition.checkModel(modelDirectory);
@@ -50,7 +50,7 @@ export function bindSpeechModel(
 			title: "Choose the speech model’s folder",
 		});
 		if (speechModelDirectory === undefined) return;
-		speechModel.problem = NO_PROBLEM;
+		speechModel.problem = NO_NOTICE;
 		speechModel.is_checking = true;
 		const problem = await findProblem(speechModelDirectory);
 		speechModel.is_checking = false;
@@ -64,7 +64,7 @@ export function bindSpeechModel(
 	}
 
 	context.bindCallbacks(speechModel, {
-		open_setup: () => openSetup(NO_PROBLEM),
+		open_setup: () => openSetup(NO_NOTICE),
 		close_setup: closeSetup,
 		choose_directory: chooseDirectory,
 	});
@@ -77,7 +77,7 @@ export function bindSpeechModel(
 
 	return async (action) => {
 		const modelDirectory = context.app.database.store.getValue("speechModelDirectory");
-		if (modelDirectory === "") return openSetup(NO_PROBLEM, action);
+		if (modelDirectory === "") return openSetup(NO_NOTICE, action);
 		const lookup = await findModelFiles(modelDirectory);
 		if (lookup.status === "found") action();
 		else openSetup(describeDirectoryProblem(lookup), action);

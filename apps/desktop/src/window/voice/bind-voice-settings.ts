@@ -1,4 +1,3 @@
-import type { ErrorDescription } from "@amble/core/chat/error-descriptions";
 import type { Settings } from "@amble/core/store/schema";
 import type { ReadAloud } from "@amble/core/voice/read-aloud";
 import type { SynthesisFailure, Voice } from "@amble/core/voice/speech-synthesizer";
@@ -12,9 +11,10 @@ import {
 	snapToRange,
 } from "@amble/core/voice/voice-settings";
 import { getSystemLanguage } from "../../services/audio/synthesis/system-voice";
+import { NO_NOTICE, type NoticeText } from "../structs";
 import type { BindingContext } from "../window-context";
 import { getLanguageChoices, getVoiceChoices, type SelectSetting } from "./voice-choices";
-import { describeVoiceProblem, NO_PROBLEM } from "./voice-problems";
+import { describeVoiceProblem } from "./voice-problems";
 
 interface RangeSetting extends SettingRange {
 	value: number;
@@ -29,7 +29,7 @@ interface VoiceOptionsGlobal {
 	is_avatar_enabled: boolean;
 	is_voice_interrupt_enabled: boolean;
 	is_previewing: boolean;
-	voice_problem: ErrorDescription;
+	voice_problem: NoticeText;
 	select_language(language: string): void;
 	select_voice(voiceId: string): void;
 	set_speech_rate(rate: number): void;
@@ -74,7 +74,7 @@ export function bindVoiceSettings(
 
 	async function refreshVoices(): Promise<void> {
 		voices = await listVoices();
-		options.voice_problem = voices.length === 0 ? describeVoiceProblem("voice_missing") : NO_PROBLEM;
+		options.voice_problem = voices.length === 0 ? describeVoiceProblem("voice_missing") : NO_NOTICE;
 		showSettings(context.app.database.store.getValues());
 	}
 

@@ -1,6 +1,8 @@
-import { describeChatError, type ErrorDescription } from "@amble/core/chat/error-descriptions";
+import type { ErrorDescription } from "@amble/core/chat/error-descriptions";
 import { RUNNER_NAMES } from "@amble/core/providers/provider-ids";
 import { startWalkSession, type WalkDependencies, type WalkSession } from "@amble/core/voice/walk-session";
+import { describeDesktopError } from "../chat/message-description";
+import { getRunnerChipText } from "../host/descriptions";
 import type { BindingContext } from "../window-context";
 import { type AvatarModelGlobal, loadAvatarModel, startAvatarAnimation } from "./avatar-animation";
 import { getWalkContent, type WalkContent } from "./walk-content";
@@ -35,10 +37,7 @@ export function bindWalk(
 	let stopAnimation: (() => void) | undefined;
 
 	function describeError(errorCode: string): ErrorDescription {
-		return describeChatError(errorCode, {
-			runnerName: RUNNER_NAMES[runner.state.getValue().runner],
-			hostName: "this computer",
-		});
+		return describeDesktopError(errorCode, RUNNER_NAMES[runner.state.getValue().runner], "desktopHost");
 	}
 
 	function showContent(): void {
@@ -89,7 +88,7 @@ export function bindWalk(
 		updateAnimation();
 	});
 	context.observeValue(runner.state, (state) => {
-		walk.model_label = state.defaultModel && `${RUNNER_NAMES[state.runner]} · ${state.defaultModel}`;
+		walk.model_label = getRunnerChipText(state);
 	});
 	return { startWalk, endWalk };
 }

@@ -1,10 +1,6 @@
 import { getLanguageName, listVoicesForLanguage } from "@amble/core/voice/languages";
 import type { Voice } from "@amble/core/voice/speech-synthesizer";
-
-interface Option {
-	value: string;
-	label: string;
-}
+import type { Option } from "../structs";
 
 export interface SelectSetting {
 	options: Option[];

@@ -3,8 +3,6 @@ import { describePauseReason } from "@amble/core/voice/voice-descriptions";
 import type { PauseReason } from "@amble/core/voice/walk-state";
 import type { ModelDirectoryProblem } from "../../services/audio/recognition/model-files";
 
-export const NO_PROBLEM: ErrorDescription = { title: "", detail: "" };
-
 export function describeDirectoryProblem(problem: ModelDirectoryProblem): ErrorDescription {
 	if (problem.status === "directoryUnreadable") {
 		return {
