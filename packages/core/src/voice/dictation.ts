@@ -17,6 +17,8 @@ interface DictationRequest {
 export interface Dictation {
 	isActive: Observable<boolean>;
 	microphoneLevel: Observable<number>;
+	/** False while an active dictation still waits for the microphone. */
+	isListening(): boolean;
 	/** Listens until `stopDictation`, a failure or 20 s without words. */
 	startDictation(request: DictationRequest): void;
 	/** The last interim result stays as the text. */
@@ -26,11 +28,13 @@ export interface Dictation {
 export function createDictation(store: AppStore, recognizer: SpeechRecognizer): Dictation {
 	const isActive = createObservable(false);
 	const microphoneLevel = createObservable(0);
+	let isListening = false;
 	let stopRecognition: StopRecognition | undefined;
 	let inactivityTimer: ReturnType<typeof setTimeout> | undefined;
 
 	function stopDictation(): void {
 		clearTimeout(inactivityTimer);
+		isListening = false;
 		stopRecognition?.();
 		microphoneLevel.setValue(0);
 		isActive.setValue(false);
@@ -45,7 +49,10 @@ export function createDictation(store: AppStore, recognizer: SpeechRecognizer): 
 		stopDictation();
 		const transcript = createTranscriptBuffer();
 		stopRecognition = recognizer.startRecognition(store.getValue("voiceLanguage"), (event) => {
-			if (event.type === "started") restartInactivityTimer();
+			if (event.type === "started") {
+				isListening = true;
+				restartInactivityTimer();
+			}
 			if (event.type === "level") microphoneLevel.setValue(event.level);
 			if (event.type === "result") {
 				restartInactivityTimer();
@@ -60,5 +67,5 @@ export function createDictation(store: AppStore, recognizer: SpeechRecognizer): 
 		isActive.setValue(true);
 	}
 
-	return { isActive, microphoneLevel, startDictation, stopDictation };
+	return { isActive, microphoneLevel, isListening: () => isListening, startDictation, stopDictation };
 }

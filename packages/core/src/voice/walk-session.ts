@@ -32,7 +32,7 @@ export interface WalkSession {
 	pauseWalk(): void;
 	resumeWalk(): void;
 	retryTurn(): void;
-	/** Releases the microphone and stops the speech, with no cue. The state becomes Paused. */
+	/** Releases the microphone and stops the speech, with no cue. The state stays Paused from then on. */
 	endWalk(): void;
 }
 
@@ -44,6 +44,7 @@ export function startWalkSession(dependencies: WalkDependencies): WalkSession {
 	const turns = createWalkTurns(chat, conversationId, speechQueue, handleReplyEnd);
 	let capture: { stopListening: StopRecognition; releaseSession: ReleaseSession } | undefined;
 	let question = "";
+	let hasEnded = false;
 
 	const detector = createUtteranceDetector({
 		store,
@@ -141,7 +142,7 @@ export function startWalkSession(dependencies: WalkDependencies): WalkSession {
 	}
 
 	function resumeWalk(): void {
-		if (capture) return;
+		if (capture || hasEnded) return;
 		startCapture();
 		enterListening("");
 	}
@@ -169,6 +170,7 @@ export function startWalkSession(dependencies: WalkDependencies): WalkSession {
 			turns.retryQuestion();
 		},
 		endWalk() {
+			hasEnded = true;
 			const endedState: PausedState = { status: "paused", reason: "user_request" };
 			const releaseSession = stopCapture(endedState);
 			state.setValue(endedState);

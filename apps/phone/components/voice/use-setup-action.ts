@@ -1,0 +1,43 @@
+import { router } from "expo-router";
+import { useState } from "react";
+import { useServices } from "../../hooks/use-services";
+import { useSetting } from "../../hooks/use-store";
+import { showToast } from "../ui/toast";
+import type { SetupProblem } from "./voice-problems";
+
+interface SetupAction {
+	label: string;
+	isBusy?: boolean;
+	onPress(): void;
+}
+
+/** Returns the next step for `problem`, or undefined if the phone offers none. */
+export function useSetupAction(
+	problem: SetupProblem,
+	onLanguageInstalled: () => void,
+): SetupAction | undefined {
+	const { voice, openSystemSettings } = useServices();
+	const language = useSetting("voiceLanguage");
+	const [isDownloading, setIsDownloading] = useState(false);
+
+	async function downloadLanguage(): Promise<void> {
+		setIsDownloading(true);
+		try {
+			const result = await voice.speechRecognizer.downloadLanguage?.(language);
+			if (result === "installed") onLanguageInstalled();
+			else showToast("Your phone will download it. Come back once it’s done.");
+		} catch {
+			showToast("The download failed. Check your connection, then try again.", "error");
+		}
+		setIsDownloading(false);
+	}
+
+	if (problem === "recognition_unsupported") return undefined;
+	if (problem === "language_unsupported") {
+		return { label: "Choose a language", onPress: () => router.push("/settings/voice") };
+	}
+	if (problem === "language_missing" && voice.speechRecognizer.downloadLanguage) {
+		return { label: "Download language", isBusy: isDownloading, onPress: () => void downloadLanguage() };
+	}
+	return { label: "Open Settings", onPress: () => void openSystemSettings() };
+}

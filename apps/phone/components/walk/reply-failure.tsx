@@ -1,0 +1,87 @@
+import { grantVendorConsent } from "@amble/core/providers/cloud/vendor-disclosure";
+import { isCloudVendor } from "@amble/core/providers/provider-ids";
+import RotateCw from "lucide-react-native/icons/rotate-cw";
+import { type ReactElement, useState } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useClient } from "../../hooks/use-client";
+import { useSetting } from "../../hooks/use-store";
+import { GUTTER, SPACING } from "../../theme/tokens";
+import { useConsentDialog } from "../providers/use-consent-dialog";
+import { Button } from "../ui/button";
+import { Text } from "../ui/text";
+import { showStorageError } from "../ui/toast";
+import { describeReplyError } from "./describe-reply-error";
+
+interface ReplyFailureProps {
+	conversationId: string;
+	question: string;
+	errorCode: string;
+	onRetry: () => void;
+	onSwitchProvider: () => void;
+}
+
+export function ReplyFailure({
+	conversationId,
+	question,
+	errorCode,
+	onRetry,
+	onSwitchProvider,
+}: ReplyFailureProps): ReactElement {
+	const client = useClient();
+	const { requestConsent, consentDialog } = useConsentDialog();
+	const providerId = useSetting("currentProviderId");
+	const [failedProviderId] = useState(providerId);
+	const { title, detail } = describeReplyError(client, errorCode, failedProviderId);
+
+	async function retryWithConsent(): Promise<void> {
+		if (errorCode === "consent_required" && isCloudVendor(providerId)) {
+			if (!(await requestConsent(providerId))) return;
+			await grantVendorConsent(client.database, conversationId, providerId);
+		}
+		onRetry();
+	}
+
+	return (
+		<ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+			<Text variant="secondary" color="mutedText" numberOfLines={1} isCentered>
+				{question}
+			</Text>
+			<View role="alert" accessible style={styles.description}>
+				<Text variant="title" weight="medium" isCentered>
+					{title}
+				</Text>
+				<Text variant="secondary" color="softText" isCentered>
+					{detail}
+				</Text>
+			</View>
+			<View style={styles.actions}>
+				<Button
+					label="Retry"
+					icon={RotateCw}
+					variant="accent"
+					size="small"
+					onPress={() => void retryWithConsent().catch(showStorageError)}
+				/>
+				<Button
+					label="Switch provider"
+					variant="translucent"
+					size="small"
+					onPress={() => onSwitchProvider()}
+				/>
+			</View>
+			{consentDialog}
+		</ScrollView>
+	);
+}
+
+const styles = StyleSheet.create({
+	content: { gap: SPACING.sm, paddingHorizontal: GUTTER, paddingTop: SPACING.sm },
+	description: { gap: SPACING.sm, paddingHorizontal: SPACING.sm },
+	actions: {
+		flexDirection: "row",
+		flexWrap: "wrap",
+		justifyContent: "center",
+		gap: SPACING.sm,
+		marginTop: SPACING.md,
+	},
+});
