@@ -6,19 +6,22 @@ configure({ asyncUtilTimeout: 20_000 });
 
 jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
 jest.mock("react-native-keyboard-controller", () => require("react-native-keyboard-controller/jest"));
+jest.mock("react-native-reanimated", () => require("react-native-reanimated/mock"));
 
 // The library's mock lacks these members, and its useSharedValue returns a new value on each render.
-jest.mock("react-native-reanimated", () => {
+jest.mock("react-native-reanimated/mock", () => {
 	const { useState } = require("react");
-	const libraryMock = require("react-native-reanimated/mock");
-	const { useSharedValue: createSharedValue } = libraryMock;
+	const { useSharedValue: createSharedValue, ...libraryMock } = jest.requireActual(
+		"react-native-reanimated/mock",
+	);
 	const frameCallback = { setActive: () => undefined };
-	return Object.assign(libraryMock, {
+	return {
+		...libraryMock,
 		useSharedValue: (initialValue) => useState(() => createSharedValue(initialValue))[0],
 		useFrameCallback: () => frameCallback,
 		useReducedMotion: () => false,
 		LayoutAnimationConfig: ({ children }) => children,
-	});
+	};
 });
 
 // The real component logs an error under the worklets mock. The end-to-end tests cover swiping.

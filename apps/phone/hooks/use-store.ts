@@ -27,6 +27,10 @@ export function useStoreRow<Id extends TableId>(tableId: Id, rowId: string): Tab
 	return useHasRow(tableId, rowId, store) ? row : undefined;
 }
 
+export function useStoreTable<Id extends TableId>(tableId: Id): Record<string, TableRow<Id>> {
+	return useTable(tableId, useStore());
+}
+
 /** Lists the conversations with the most recent first. */
 export function useConversationIds(): string[] {
 	return useSortedRowIds({ tableId: "conversations", cellId: "lastMessageAt", descending: true }, useStore());
