@@ -20,7 +20,7 @@ export async function resolveFreePort(port: number): Promise<number> {
 export function startMetro(port: number, controlServerUrl: string): ChildProcess {
 	return spawnExpo(["start", "--localhost", "--port", String(port)], {
 		projectDirectory: __dirname,
-		environment: { EXPO_PUBLIC_CONTROL_SERVER_URL: controlServerUrl, EXPO_NO_TYPESCRIPT_SETUP: "1" },
+		environment: { EXPO_PUBLIC_CONTROL_SERVER_URL: controlServerUrl },
 		// Expo prints its URL on stdout before the app can load. Errors go to stderr.
 		stdio: ["ignore", "ignore", "inherit"],
 	});

@@ -1,17 +1,12 @@
-import { mkdtemp, rm } from "node:fs/promises";
-import { tmpdir } from "node:os";
-import path from "node:path";
 import { pairWithHost } from "@amble/core/connection/pair-with-host";
 import { parsePairingPayload } from "@amble/core/connection/pairing-payload";
 import { enableProvider } from "@amble/core/providers/provider-settings";
 import type { Database } from "@amble/core/store/database";
 import { test as baseTest } from "@playwright/test";
-import { startControlServer } from "../../../dev/control/control-server";
-import { type DevDesktop, startDevDesktop } from "../../../dev/desktop/start-dev-desktop";
 import type { DeviceState } from "../../../dev/phone/device-state";
 import { createTestStorageServices, openTestDatabase } from "../../support/test-database";
-import { startDevServer } from "./dev-server";
 import { seedBrowser, type TestStorage } from "./seed-browser";
+import { type DesktopProcess, startDesktopProcess, startDevServer } from "./server-processes";
 
 const FIRST_BUILD_TIMEOUT_MS = 900_000;
 
@@ -20,7 +15,7 @@ interface LaunchOptions {
 	/** Starts as a fresh install. By default, the first launch is already completed. */
 	isFirstLaunch?: boolean;
 	/** Starts paired with this desktop. */
-	desktop?: DevDesktop;
+	desktop?: DesktopProcess;
 	deviceState?: Partial<DeviceState>;
 	/** Runs in Node before the launch. What `storage` holds afterwards is copied to the browser. */
 	prepareDatabase?(database: Database, storage: TestStorage): Promise<unknown>;
@@ -29,18 +24,13 @@ interface LaunchOptions {
 interface PhoneFixtures {
 	safeAreaInsets: { top: number; bottom: number };
 	/** A desktop for this test alone. Without it, the scanner reads the desktop of `npm run dev`. */
-	desktop: DevDesktop;
+	desktop: DesktopProcess;
 	launchApp(options?: LaunchOptions): Promise<void>;
 }
 
-async function runInTemporaryDirectory(task: (directory: string) => Promise<void>) {
-	const directory = await mkdtemp(path.join(tmpdir(), "amble-e2e-"));
-	await task(directory).finally(() => rm(directory, { recursive: true }));
-}
-
-async function pairWithDesktop(database: Database, desktop: DevDesktop) {
-	const payload = parsePairingPayload(desktop.getPairing().qrPayload);
-	await pairWithHost(database, payload, "Demo phone");
+async function pairWithDesktop(database: Database, desktop: DesktopProcess) {
+	const { qrPayload } = await desktop.getPairing();
+	await pairWithHost(database, parsePairingPayload(qrPayload), "Demo phone");
 	await enableProvider(database, "desktopHost");
 }
 
@@ -63,33 +53,23 @@ export const test = baseTest.extend<PhoneFixtures, { previewUrl: string }>({
 		// biome-ignore lint/correctness/noEmptyPattern: Playwright reads the dependencies from this pattern.
 		async ({}, use) => {
 			if (process.env.PREVIEW_URL) return use(process.env.PREVIEW_URL);
-			await runInTemporaryDirectory(async (dataDirectory) => {
-				const devServer = await startDevServer(dataDirectory);
-				await use(devServer.url);
-				await devServer.close();
-			});
+			const devServer = await startDevServer();
+			await use(devServer.url);
+			await devServer.close();
 		},
 		{ scope: "worker", timeout: FIRST_BUILD_TIMEOUT_MS },
 	],
 	baseURL: ({ previewUrl }, use) => use(previewUrl),
 	safeAreaInsets: [{ top: 47, bottom: 34 }, { option: true }],
 
-	desktop: ({ context, previewUrl }, use) =>
-		runInTemporaryDirectory(async (dataDirectory) => {
-			const desktop = await startDevDesktop({
-				port: 0,
-				dataDirectory,
-				forceFakeRunner: true,
-				isHeadless: true,
-			});
-			const controlServer = await startControlServer(desktop, Number(new URL(previewUrl).port));
-			await context.addInitScript((url) => {
-				window.controlServerUrl = url;
-			}, controlServer.url);
-			await use(desktop);
-			await controlServer.close();
-			await desktop.close();
-		}),
+	async desktop({ context, previewUrl }, use) {
+		const desktop = await startDesktopProcess(previewUrl);
+		await context.addInitScript((url) => {
+			window.controlServerUrl = url;
+		}, desktop.controlServerUrl);
+		await use(desktop);
+		await desktop.close();
+	},
 
 	async page({ context, page, safeAreaInsets }, use) {
 		// Without Metro's sockets, an edit to a source file does not reload the page under test.

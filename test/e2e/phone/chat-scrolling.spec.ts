@@ -1,0 +1,80 @@
+import type { Page } from "@playwright/test";
+import { CHAT_URL, createNumberedTexts, storeTestChat } from "../../support/test-chat";
+import { expect, test } from "./fixtures";
+
+const LONG_REPLY = Array.from({ length: 70 }, (_, index) => `Paragraph ${index + 1}.`).join("\n\n");
+
+test.beforeEach(async ({ page, launchApp }) => {
+	await launchApp({
+		initialUrl: CHAT_URL,
+		prepareDatabase: (database) => storeTestChat(database, createNumberedTexts(300)),
+	});
+	await expect(findMessage(page, 300)).toBeInViewport();
+});
+
+function findMessage(page: Page, messageNumber: number) {
+	return page
+		.getByLabel("Conversation", { exact: true })
+		.getByText(`Message ${messageNumber}`, { exact: true });
+}
+
+async function scrollUp(page: Page, distance: number) {
+	await page.getByLabel("Conversation", { exact: true }).hover();
+	await page.mouse.wheel(0, -distance);
+	await page.getByRole("button", { name: "Jump to latest" }).waitFor();
+}
+
+async function requestLongReply(page: Page) {
+	await page.evaluate((text) => window.fakeDevice.onDeviceModel.queueReply({ text }), LONG_REPLY);
+	await page.getByRole("textbox", { name: "Message" }).fill("Go on");
+	await page.getByRole("button", { name: "Send" }).click();
+	await page.getByText("Paragraph 1.").waitFor();
+}
+
+test("the list follows a streaming reply", async ({ page }) => {
+	await requestLongReply(page);
+
+	await expect(page.getByText("Paragraph 70.")).toBeInViewport();
+});
+
+test("the position holds after scrolling up during a stream", async ({ page }) => {
+	await requestLongReply(page);
+	await scrollUp(page, 300);
+	const expectedBox = await findMessage(page, 298).boundingBox();
+
+	await page.getByRole("button", { name: "Send" }).waitFor();
+
+	expect(await findMessage(page, 298).boundingBox()).toEqual(expectedBox);
+});
+
+test("the jump button returns to the latest message", async ({ page }) => {
+	await scrollUp(page, 1_500);
+
+	await page.getByRole("button", { name: "Jump to latest" }).click();
+
+	await expect(findMessage(page, 300)).toBeInViewport();
+});
+
+test("sending while scrolled up follows the new reply", async ({ page }) => {
+	await scrollUp(page, 1_500);
+
+	await requestLongReply(page);
+
+	await expect(page.getByText("Paragraph 70.")).toBeInViewport();
+});
+
+test("scrolling to the top loads earlier messages", async ({ page }) => {
+	await expect(async () => {
+		await scrollUp(page, 600);
+		expect(await findMessage(page, 230).count()).toBe(1);
+	}).toPass({ intervals: [100] });
+});
+
+test("a search result opens at its message", async ({ page }) => {
+	await page.getByRole("button", { name: "Back" }).click();
+	await page.getByRole("searchbox").fill("Message 120");
+
+	await page.getByRole("button", { name: /Message 120/ }).click();
+
+	await expect(findMessage(page, 120)).toBeInViewport();
+});
