@@ -67,7 +67,7 @@ function WalkContent({
 		);
 	}
 
-	const hasFailed = state.status === "paused" && state.reason === "reply_failed";
+	const hasFailed = "errorCode" in state;
 	return (
 		<View style={[styles.screen, { paddingTop, paddingBottom }]}>
 			<DuskGradient opacity={isPaused ? PAUSED_DUSK_OPACITY : 1} />

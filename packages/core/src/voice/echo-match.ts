@@ -8,6 +8,9 @@ const USER_WORD_COUNT = 2;
 const USER_WORD_COUNT_WITH_ECHO = 3;
 const UNSPACED_WORD_WEIGHT = 0.5;
 const NUMBER_NAMES = "zero one two three four five six seven eight nine ten eleven twelve".split(" ");
+const NUMERIC_WORD_PATTERN = new RegExp(
+	`\\d|(?:teen|[nrfxh]ty)$|^(?:${NUMBER_NAMES.join("|")}|hundred|thousand|million|point|percent|dollars?|cents?)$`,
+);
 
 export interface EchoMatch {
 	/** The number of leading heard words that are echo. */
@@ -27,8 +30,14 @@ function isSimilarWord(heardWord: string | undefined, spokenWord: string | undef
 	return distance(heardName, spokenName) <= MAX_EDIT_RATIO * spokenName.length;
 }
 
+function isNumericWord(word: string): boolean {
+	return NUMERIC_WORD_PATTERN.test(word);
+}
+
 function getUserWordWeight(word: string, spokenWords: readonly string[]): number {
 	if (isFillerWord(word) || spokenWords.some((spokenWord) => isSimilarWord(word, spokenWord))) return 0;
+	// A recognizer can write a spoken number in digits or in words.
+	if (isNumericWord(word) && spokenWords.some(isNumericWord)) return 0;
 	return isUnspacedCharacter(word) ? UNSPACED_WORD_WEIGHT : 1;
 }
 

@@ -11,16 +11,24 @@ export interface SpokenReply {
 	storedTurn: Promise<Turn | undefined>;
 	/** Stops the speech and suppresses `onEnd`. The reply itself goes on streaming into the conversation. */
 	muteReply(): void;
+	/** True if the reply began with reasoning that only a closing tag revealed. */
+	hadUntaggedReasoning(): boolean;
 }
 
-/** Speaks a reply while it streams. `onEnd` is called once both the stream and the speech have ended. */
+/**
+ * Speaks a reply while it streams. With `expectsUntaggedReasoning`, speech waits for the closing tag or the end
+ * of the stream. `onEnd` is called once both the stream and the speech have ended.
+ */
 export function startSpokenReply(
 	requestTurn: RequestTurn,
 	speechQueue: SpeechQueue,
+	expectsUntaggedReasoning: boolean,
 	onEnd: (errorCode: string | undefined) => void,
 ): SpokenReply {
 	let segmenter = createSpeechSegmenter();
 	let lastProgress: ReplyProgress = { status: "streaming", text: "" };
+	let heldSegments: string[] = [];
+	let hadUntaggedReasoning = false;
 	let isActive = true;
 
 	const unsubscribeFromQueue = speechQueue.subscribe((event) => {
@@ -44,13 +52,15 @@ export function startSpokenReply(
 		// The stored reply has no trailing whitespace. Any other difference means that the start was reasoning.
 		const isContinuation = text.startsWith(lastProgress.text.trimEnd());
 		if (!isContinuation) {
+			hadUntaggedReasoning = true;
 			speechQueue.stopSpeech();
 			segmenter = createSpeechSegmenter();
+			heldSegments = [];
 		}
-		speechQueue.enqueueTexts(
-			segmenter.pushText(isContinuation ? text.slice(lastProgress.text.length) : text),
-		);
-		if (status === "done") speechQueue.enqueueTexts(segmenter.flushText());
+		heldSegments.push(...segmenter.pushText(isContinuation ? text.slice(lastProgress.text.length) : text));
+		if (status === "done") heldSegments.push(...segmenter.flushText());
+		const isAnswer = !expectsUntaggedReasoning || hadUntaggedReasoning || status === "done";
+		if (isAnswer) speechQueue.enqueueTexts(heldSegments.splice(0));
 	}
 
 	function handleProgress(progress: ReplyProgress): void {
@@ -66,5 +76,5 @@ export function startSpokenReply(
 		return undefined;
 	});
 
-	return { storedTurn, muteReply };
+	return { storedTurn, muteReply, hadUntaggedReasoning: () => hadUntaggedReasoning };
 }

@@ -24,7 +24,9 @@ export function createWalkTurns(
 
 	function startTurn(requestTurn: RequestTurn): void {
 		chat.stopReplies(conversationId);
-		lastTurn = { ...startSpokenReply(requestTurn, speechQueue, onReplyEnd), requestTurn };
+		const expectsUntaggedReasoning = lastTurn?.hadUntaggedReasoning() ?? false;
+		const reply = startSpokenReply(requestTurn, speechQueue, expectsUntaggedReasoning, onReplyEnd);
+		lastTurn = { ...reply, requestTurn };
 	}
 
 	return {
