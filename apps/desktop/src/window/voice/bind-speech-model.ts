@@ -47,7 +47,7 @@ export function bindSpeechModel(
 	async function chooseDirectory(): Promise<void> {
 		const speechModelDirectory = await choosePath({
 			kind: "openDirectory",
-			title: "Choose the speech model’s folder",
+			title: "Choose the model folder",
 		});
 		if (speechModelDirectory === undefined) return;
 		speechModel.problem = NO_NOTICE;

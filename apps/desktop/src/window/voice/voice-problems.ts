@@ -13,7 +13,7 @@ export function describeDirectoryProblem(problem: ModelDirectoryProblem): ErrorD
 	const missingNames = new Intl.ListFormat("en-GB", { type: "disjunction" }).format(problem.missingNames);
 	return {
 		title: "That folder isn’t a speech model",
-		detail: `It has no ${missingNames}. Choose the folder that you unpacked.`,
+		detail: `It has no ${missingNames}. Choose the unpacked folder.`,
 	};
 }
 
@@ -32,7 +32,7 @@ export function describeVoiceProblem(
 	if (reason === "voice_missing" && platform === "linux") {
 		return {
 			...description,
-			detail: "Install espeak-ng with your package manager, or choose another language in Voice settings.",
+			detail: "Install espeak-ng with your package manager, or choose another language.",
 		};
 	}
 	return description;
