@@ -16,13 +16,13 @@ import { DefaultProviderRow } from "../providers/default-provider-row";
 import { type ModelList, ModelSheet } from "../providers/model-sheet";
 import { OpenChatButton } from "../providers/open-chat-button";
 import { ProviderHero } from "../providers/provider-hero";
-import { showStorageError } from "../providers/show-storage-error";
 import { Button } from "../ui/button";
 import { Dialog } from "../ui/dialog";
 import { ListRow } from "../ui/list-row";
 import { ListSection } from "../ui/list-section";
 import { Notice } from "../ui/notice";
 import { Screen } from "../ui/screen";
+import { showStorageError } from "../ui/toast";
 import { HostAddresses } from "./host-addresses";
 import { describeHostProblem } from "./host-problem";
 

@@ -11,11 +11,11 @@ import X from "lucide-react-native/icons/x";
 import { type ReactElement, useState } from "react";
 import { useClient } from "../../hooks/use-client";
 import { useObservable } from "../../hooks/use-observable";
-import { showStorageError } from "../providers/show-storage-error";
 import { IconButton } from "../ui/icon-button";
 import { ListRow } from "../ui/list-row";
 import { ListSection } from "../ui/list-section";
 import { PromptDialog } from "../ui/prompt-dialog";
+import { showStorageError } from "../ui/toast";
 import { ADDRESS_INPUT_PROPS } from "./address-input-props";
 import { INVALID_ADDRESS_MESSAGE } from "./pairing-messages";
 

@@ -1,0 +1,33 @@
+import { screen } from "@testing-library/react-native";
+import { NEW_CHAT_URL, openProviderPicker } from "../phone/provider-steps";
+import { sendMessage } from "../phone/render-chat";
+import { readLatestTexts, renderPairedPhone } from "../phone/render-with-desktop";
+
+async function sendAfterRevocation() {
+	const { desktop, phone } = await renderPairedPhone({ initialUrl: NEW_CHAT_URL });
+	await desktop.app.server.revokeDevice(phone.client.database.deviceId);
+	await sendMessage("Are you there?");
+	return { desktop, errorTitle: await screen.findByText("This phone isn’t paired") };
+}
+
+describe("Desktop revokes the phone", () => {
+	it("shows an error under the next message", async () => {
+		const { errorTitle } = await sendAfterRevocation();
+
+		expect(errorTitle).toBeOnTheScreen();
+	});
+
+	it("shows the host as Not paired", async () => {
+		await sendAfterRevocation();
+
+		await openProviderPicker();
+
+		expect(await screen.findByText("Not paired")).toBeOnTheScreen();
+	});
+
+	it("does not deliver the message", async () => {
+		const { desktop } = await sendAfterRevocation();
+
+		expect(await readLatestTexts(desktop.app.database)).toEqual([]);
+	});
+});

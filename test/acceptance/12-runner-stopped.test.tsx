@@ -1,0 +1,38 @@
+import { screen, waitFor } from "@testing-library/react-native";
+import { getRunnerGuidance } from "../../apps/desktop/src/guidance";
+import { NEW_CHAT_URL } from "../phone/provider-steps";
+import { pressButton, sendMessage } from "../phone/render-chat";
+import { renderPairedPhone } from "../phone/render-with-desktop";
+
+async function sendWhileRunnerIsStopped() {
+	const { desktop } = await renderPairedPhone({ initialUrl: NEW_CHAT_URL });
+	await desktop.fakeRunner.stop();
+	await sendMessage("Shall we go out?");
+	return desktop;
+}
+
+describe("Local runner stopped on the desktop", () => {
+	it("reports runner_unavailable on the phone", async () => {
+		await sendWhileRunnerIsStopped();
+
+		expect(await screen.findByRole("alert")).toHaveTextContent(/Ollama isn’t running.*runner_unavailable/);
+	});
+
+	it("has startup guidance on the desktop", async () => {
+		const { app } = await sendWhileRunnerIsStopped();
+
+		await waitFor(() =>
+			expect(getRunnerGuidance(app.runner.state.getValue())).toMatchObject({ command: "ollama serve" }),
+		);
+	});
+
+	it("answers a retry once the runner is up", async () => {
+		const desktop = await sendWhileRunnerIsStopped();
+		await screen.findByText("runner_unavailable");
+		await desktop.fakeRunner.start();
+
+		await pressButton("Retry");
+
+		expect(await screen.findByText("Nice day for a walk.")).toBeOnTheScreen();
+	});
+});
