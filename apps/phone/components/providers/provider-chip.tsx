@@ -16,19 +16,20 @@ import { Text } from "../ui/text";
 const CHIP_HEIGHT = 24;
 
 interface ProviderChipProps {
+	isLarge?: boolean;
 	onPress: () => void;
 }
 
 /** Shows the current provider, its model, and whether it can answer now. */
-export function ProviderChip({ onPress }: ProviderChipProps): ReactElement {
+export function ProviderChip(props: ProviderChipProps): ReactElement {
 	const providerId = useCurrentProviderId();
-	if (!providerId) return <Chip label="Choose a provider" tone="neutral" onPress={onPress} />;
-	return <CurrentProviderChip providerId={providerId} onPress={onPress} />;
+	if (!providerId) return <Chip label="Choose a provider" tone="neutral" {...props} />;
+	return <CurrentProviderChip providerId={providerId} {...props} />;
 }
 
 function CurrentProviderChip({
 	providerId,
-	onPress,
+	...props
 }: ProviderChipProps & { providerId: ProviderId }): ReactElement {
 	const { isSelectable, model } = useProviderStatus(providerId);
 	const connection = useObservable(useClient().hostConnection.state);
@@ -44,10 +45,15 @@ function CurrentProviderChip({
 	}
 
 	const label = [PROVIDER_NAMES[providerId], model].filter(Boolean).join(" · ");
-	return <Chip label={label} tone={getTone()} onPress={onPress} />;
+	return <Chip label={label} tone={getTone()} {...props} />;
 }
 
-function Chip({ label, tone, onPress }: ProviderChipProps & { label: string; tone: Tone }): ReactElement {
+function Chip({
+	label,
+	tone,
+	isLarge,
+	onPress,
+}: ProviderChipProps & { label: string; tone: Tone }): ReactElement {
 	const styles = useStyles();
 
 	return (
@@ -55,14 +61,14 @@ function Chip({ label, tone, onPress }: ProviderChipProps & { label: string; ton
 			aria-label={`Provider: ${label}`}
 			accessibilityHint={tone === "warning" ? "Can’t answer right now" : undefined}
 			hitSlop={(MIN_TOUCH_SIZE - CHIP_HEIGHT) / 2}
-			style={styles.chip}
+			style={[styles.chip, isLarge && styles.large]}
 			onPress={() => onPress()}
 		>
 			<StatusDot tone={tone} />
 			<Text
-				variant="caption"
+				variant={isLarge ? "secondary" : "caption"}
 				weight="medium"
-				color="mutedText"
+				color={isLarge ? "softText" : "mutedText"}
 				numberOfLines={1}
 				maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
 				style={styles.label}
@@ -87,5 +93,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
 		borderRadius: RADIUS.pill,
 		backgroundColor: colors.card,
 	},
+	large: { minHeight: 32, paddingHorizontal: 14 },
 	label: { flexShrink: 1 },
 }));

@@ -9,6 +9,7 @@ import { useClient } from "../../hooks/use-client";
 import { useObservable } from "../../hooks/use-observable";
 import { useSendBlocker } from "../../hooks/use-provider-status";
 import { useSelectProvider } from "../../hooks/use-select-provider";
+import { useStoreTable } from "../../hooks/use-store";
 import { Button } from "../ui/button";
 import { ListRow } from "../ui/list-row";
 import { ListSection } from "../ui/list-section";
@@ -22,14 +23,12 @@ interface ProviderPickerProps {
 }
 
 export function ProviderPicker({ isOpen, onClose }: ProviderPickerProps): ReactElement {
-	const client = useClient();
-	const isOnline = useObservable(client.isOnline);
+	const isOnline = useObservable(useClient().isOnline);
 	const blocker = useSendBlocker();
 	const selectProvider = useSelectProvider();
-	// Keys change only on another screen, and opening the sheet renders it again.
-	const vendorIdsWithKey = client.database.store.getRowIds("apiKeyRefs");
-	const vendorsWithKey = CLOUD_VENDORS.filter((vendor) => vendorIdsWithKey.includes(vendor));
-	const vendorsWithoutKey = CLOUD_VENDORS.filter((vendor) => !vendorIdsWithKey.includes(vendor));
+	const apiKeyRefs = useStoreTable("apiKeyRefs");
+	const vendorsWithKey = CLOUD_VENDORS.filter((vendor) => apiKeyRefs[vendor]);
+	const vendorsWithoutKey = CLOUD_VENDORS.filter((vendor) => !apiKeyRefs[vendor]);
 
 	function handleSelect(providerId: ProviderId): void {
 		selectProvider(providerId);

@@ -1,6 +1,7 @@
 import {
 	APICallError,
 	type FinishReason,
+	InvalidResponseDataError,
 	JSONParseError,
 	type LanguageModel,
 	streamText,
@@ -36,6 +37,12 @@ function toRequestFailure(error: unknown): RequestFailure {
 	return isException ? { statusCode: undefined, body: "" } : { statusCode: 200, body: JSON.stringify(error) };
 }
 
+function toChatError(error: unknown, classifyFailure: ClassifyFailure): ChatError {
+	// The OpenAI-compatible provider reports a missing terminal event with this error.
+	if (InvalidResponseDataError.isInstance(error)) return new ChatError("stream_interrupted");
+	return new ChatError(classifyFailure(toRequestFailure(error)));
+}
+
 function assertReplyIsComplete(finishReason: FinishReason | undefined): void {
 	if (finishReason === "content-filter") throw new ChatError("content_refused");
 	// A stream that ends before its terminal event has the reason "other".
@@ -62,7 +69,7 @@ export async function* streamLanguageModel(
 		for await (const part of fullStream) {
 			if (part.type === "text-delta") yield { type: "text", text: part.text };
 			if (part.type === "reasoning-delta") yield { type: "reasoning", text: part.text };
-			if (part.type === "error") throw new ChatError(classifyFailure(toRequestFailure(part.error)));
+			if (part.type === "error") throw toChatError(part.error, classifyFailure);
 			if (part.type === "finish") finishReason = part.finishReason;
 		}
 	} catch (error) {
