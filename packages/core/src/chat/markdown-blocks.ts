@@ -29,6 +29,11 @@ const INITIAL_STATE: ParserState = {
 	openFragments: [],
 };
 
+function normalizeText(input: string): string {
+	// marked takes quadratic time on a run of tildes, so a zero-width space divides a very long one.
+	return input.replace(/\r\n?|[\u2028\u2029]/g, "\n").replace(/~{200}/g, "$&\u200b");
+}
+
 function joinBlocks(block: Token, continuation: Token, tableHeader: string): Token[] {
 	const raw = `${block.raw}\n${continuation.raw.slice(tableHeader.length)}`;
 	if (block.type === "list" && continuation.type === "list") {
@@ -86,7 +91,7 @@ function advanceParser(state: ParserState, text: string): ParserState {
 export function createMarkdownParser(): MarkdownParser {
 	let state = INITIAL_STATE;
 	return (input) => {
-		const text = input.replace(/\r\n?|[\u2028\u2029]/g, "\n");
+		const text = normalizeText(input);
 		state = advanceParser(text.startsWith(state.text) ? state : INITIAL_STATE, text);
 		return state.openFragments.at(-1)?.blocks ?? state.finishedBlocks;
 	};

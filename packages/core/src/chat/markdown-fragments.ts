@@ -1,10 +1,12 @@
 import { Lexer, type Token, type Tokens, type TokensList } from "marked";
-import { getFirstTwoLines, ReplyTokenizer } from "./markdown-lexer";
+import { getFirstTwoLines, lexFragment, ReplyTokenizer } from "./markdown-lexer";
+
+const TABLE_DELIMITERS = { left: ":-", center: ":-:", right: "-:" };
 
 /** A position from which a text can be split without reading what precedes it. */
 export interface FragmentStart {
 	startIndex: number;
-	/** The header and delimiter rows if the fragment is a table row, otherwise empty. */
+	/** For a table row, an empty header with the columns of its table. Otherwise empty. */
 	tableHeader: string;
 	/** True for a list item or table row that belongs to the preceding fragment's block. */
 	isContinuation: boolean;
@@ -19,7 +21,9 @@ export interface Fragment extends FragmentStart {
 class BoundaryTokenizer extends ReplyTokenizer {
 	override table(source: string): Tokens.Table | undefined {
 		const emptyTable = super.table(getFirstTwoLines(source));
-		return emptyTable && { ...emptyTable, raw: this.rules.block.table.exec(source)?.[0] ?? emptyTable.raw };
+		// Directly after a paragraph, marked also accepts a header that is code or a list item on its own.
+		if (!emptyTable || lexFragment(emptyTable.raw)[0]?.type !== "table") return undefined;
+		return { ...emptyTable, raw: this.rules.block.table.exec(source)?.[0] ?? emptyTable.raw };
 	}
 }
 
@@ -30,7 +34,6 @@ class BoundaryLexer extends Lexer {
 	}
 
 	override blockTokens(): TokensList {
-		this.state.top = true;
 		return this.tokens;
 	}
 }
@@ -46,15 +49,19 @@ function splitBlock(block: Token): string[] {
 	return [...leadingItems, block.raw.slice(leadingItems.join("").length)];
 }
 
+function createTableHeader(alignments: Tokens.Table["align"]): string {
+	const delimiters = alignments.map((alignment) => (alignment ? TABLE_DELIMITERS[alignment] : "-"));
+	return `|${" |".repeat(alignments.length)}\n|${delimiters.join("|")}|\n`;
+}
+
 export function splitIntoFragments(text: string, start: FragmentStart): Fragment[] {
 	const lexer = new BoundaryLexer({ gfm: true, tokenizer: new BoundaryTokenizer() });
 	const fragments: Fragment[] = [];
 	let startIndex = start.startIndex - start.tableHeader.length;
 	for (const block of lexer.lexTopLevel(start.tableHeader + text.slice(start.startIndex))) {
-		const parts = splitBlock(block);
-		for (const [partIndex, part] of parts.entries()) {
-			if (startIndex >= start.startIndex && part.trim() !== "") {
-				const tableHeader = block.type === "table" && partIndex > 0 ? (parts[0] ?? "") : "";
+		for (const [partIndex, part] of splitBlock(block).entries()) {
+			if (startIndex >= start.startIndex && block.type !== "space") {
+				const tableHeader = block.type === "table" && partIndex > 0 ? createTableHeader(block.align) : "";
 				const isContinuation = fragments.length === 0 ? start.isContinuation : partIndex > 0;
 				fragments.push({ startIndex, tableHeader, isContinuation, source: tableHeader + part.trimEnd() });
 			}

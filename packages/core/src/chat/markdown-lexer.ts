@@ -3,12 +3,15 @@ import { Lexer, type Token, Tokenizer, type Tokens, type TokensList } from "mark
 // marked takes quadratic or exponential time on some input. A source past any of these limits stays plain text.
 const MAX_SOURCE_LENGTH = 12_000;
 const MAX_NESTING_DEPTH = 10;
+const MAX_RUN_LENGTH = 600;
 const MAX_DELIMITER_COUNT = 600;
 const MAX_UNMATCHED_DELIMITER_COUNT = 50;
 const MAX_TABLE_HEADER_LENGTH = 2_000;
 const MAX_TABLE_COLUMN_COUNT = 32;
 
 const DELIMITER_PATTERN = /[*_~`[<]/;
+/** Whitespace, or ASCII text without any. */
+const RUN_PATTERN = /\s+|[!-~]+/g;
 const CODE_FENCE_PATTERN = /^ {0,3}(`{3,}[^`\n]*|~{3,}.*)\n/;
 const LINE_BREAK_TAG_PATTERN = /^<br ?\/?>/i;
 
@@ -45,9 +48,9 @@ export class ReplyTokenizer extends Tokenizer {
 
 	override table(source: string): Tokens.Table | undefined {
 		const header = getFirstTwoLines(source);
-		const isWithinLimits =
-			header.length <= MAX_TABLE_HEADER_LENGTH &&
-			header.split("|").length <= 2 * (MAX_TABLE_COLUMN_COUNT + 2);
+		const columnCount = header.split("\n")[1]?.match(/-+/g)?.length ?? 0;
+		const isWithinLimits = header.length <= MAX_TABLE_HEADER_LENGTH && columnCount <= MAX_TABLE_COLUMN_COUNT;
+		header.split("|").length <= 2 * (MAX_TABLE_COLUMN_COUNT + 2);
 		return isWithinLimits ? super.table(source) : undefined;
 	}
 
@@ -56,6 +59,11 @@ export class ReplyTokenizer extends Tokenizer {
 		if (this.unmatchedDelimiterCount <= MAX_UNMATCHED_DELIMITER_COUNT) return super.inlineText(source);
 		return createTextToken(source);
 	}
+}
+
+function isWithinInlineLimits(source: string): boolean {
+	const hasLongRun = source.match(RUN_PATTERN)?.some((run) => run.length > MAX_RUN_LENGTH);
+	return !hasLongRun && source.split(DELIMITER_PATTERN).length <= MAX_DELIMITER_COUNT;
 }
 
 class ReplyLexer extends Lexer {
@@ -78,7 +86,7 @@ class ReplyLexer extends Lexer {
 	}
 
 	override inlineTokens(source: string, tokens: Token[] = []): Token[] {
-		if (source.split(DELIMITER_PATTERN).length <= MAX_DELIMITER_COUNT) {
+		if (isWithinInlineLimits(source)) {
 			return this.lexNested(() => super.inlineTokens(source, tokens));
 		}
 		tokens.push(createTextToken(source));

@@ -28,8 +28,9 @@ interface ExportBatch {
 	messageBytes: Uint8Array;
 }
 
-function encodeText(text: string): Uint8Array {
-	return new TextEncoder().encode(text);
+/** Escapes U+FEFF, which the import's decoder would remove as a byte order mark. */
+function encodeJson(json: string): Uint8Array {
+	return new TextEncoder().encode(json.replaceAll("\ufeff", "\\ufeff"));
 }
 
 /** Adds what it reads to `counts`. */
@@ -58,7 +59,7 @@ async function* readBatches(
 			const lines = messages
 				.slice(batchIndex * BATCH_MESSAGE_COUNT, (batchIndex + 1) * BATCH_MESSAGE_COUNT)
 				.map((message) => JSON.stringify(message));
-			yield { conversationJson, messageBytes: encodeText(lines.join(",\n")) };
+			yield { conversationJson, messageBytes: encodeJson(lines.join(",\n")) };
 			onProgress((index + (batchIndex + 1) / batchCount) / conversationIds.length);
 			await yieldToEventLoop();
 		}
@@ -82,13 +83,13 @@ export async function exportData(
 
 	async function* generateFileChunks(): AsyncGenerator<Uint8Array> {
 		const headerWithoutClosingBrace = JSON.stringify(createExportHeader(database)).slice(0, -1);
-		yield encodeText(`${headerWithoutClosingBrace},\n"messages":[`);
+		yield encodeJson(`${headerWithoutClosingBrace},\n"messages":[`);
 		const conversationLines = new Set<string>();
 		let separator = "\n";
 		let byteCount = 0;
 		while (batch && byteCount < maxFileBytes) {
 			if (batch.messageBytes.length > 0) {
-				yield encodeText(separator);
+				yield encodeJson(separator);
 				yield batch.messageBytes;
 				separator = ",\n";
 			}
@@ -96,7 +97,7 @@ export async function exportData(
 			byteCount += batch.messageBytes.length + batch.conversationJson.length;
 			batch = (await batches.next()).value;
 		}
-		yield encodeText(`\n],\n"conversations":[\n${[...conversationLines].join(",\n")}\n]}\n`);
+		yield encodeJson(`\n],\n"conversations":[\n${[...conversationLines].join(",\n")}\n]}\n`);
 	}
 
 	try {

@@ -1,8 +1,11 @@
+import { removeMarkdownMarks } from "../store/conversation-summary";
 import { collapseWhitespace } from "../utilities/text";
 
 const MAX_QUERY_LENGTH = 200;
 const SNIPPET_LENGTH = 140;
 const SNIPPET_CONTEXT_LENGTH = 30;
+/** Bounds the text that is cleaned for one snippet. */
+const SNIPPET_SOURCE_RADIUS = 400;
 const ACCENT_PATTERN = /[\u0300-\u036f]/g;
 const QUERY_SEPARATOR_PATTERN = /[\s"“”„«»\u200b]+/;
 
@@ -84,7 +87,13 @@ export function createTextMatcher(query: string): TextMatcher | undefined {
 			return termPatterns.every((pattern) => pattern.test(decomposedText));
 		},
 		createSnippet(text) {
-			const line = collapseWhitespace(text).normalize("NFD");
+			const decomposedText = text.normalize("NFD");
+			const matchIndex = decomposedText.search(anyTermPattern);
+			const startIndex = Math.max(0, matchIndex - SNIPPET_SOURCE_RADIUS);
+			const source = decomposedText.slice(startIndex, matchIndex + SNIPPET_SOURCE_RADIUS);
+			// The match can be in a part that is removed with the marks, such as the address of a link.
+			const plainText = removeMarkdownMarks(source);
+			const line = collapseWhitespace(anyTermPattern.test(plainText) ? plainText : source);
 			return highlightText(sliceAroundIndex(line, line.search(anyTermPattern)));
 		},
 	};
