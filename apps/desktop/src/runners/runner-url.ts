@@ -2,7 +2,8 @@ import type { RunnerKind } from "@amble/core/providers/provider-ids";
 
 const DEFAULT_PORTS: Record<RunnerKind, number> = { primary: 11_434, alternative: 1_234 };
 const MAX_URL_LENGTH = 2_048;
-const URL_PATTERN = /^(?:(?<scheme>[a-z]+):\/\/)?(?<authority>[^/?#\s]+)(?<path>\S*)$/i;
+const SCHEME_PATTERN = /^https?:?$/i;
+const URL_PATTERN = /^(?:(?<scheme>[a-z]+):\/\/+)?(?<authority>[^/?#\s]+)(?<path>\S*)$/i;
 const API_SUFFIX_PATTERN =
 	/(\/api|\/v[01])+(\/(chat\/completions|completions|responses|chat|generate|models|tags|version))?$/i;
 /** A runner prints a wildcard address when it listens on every interface, but Windows cannot connect to one. */
@@ -27,14 +28,15 @@ export function normalizeRunnerUrl(input: string, runner: RunnerKind): string | 
 	const { scheme = "http", authority = "", path = "" } = URL_PATTERN.exec(text)?.groups ?? {};
 	const host = authority.replace(/^:?(\d+)$/, "127.0.0.1:$1");
 	const urlText = `${scheme}://${host}${path}`;
-	if (!/^https?$/i.test(scheme) || host.endsWith(":") || !URL.canParse(urlText)) return undefined;
+	// In a mistyped "http:/host" or "http//host", the scheme is in the host's position.
+	if (!SCHEME_PATTERN.test(scheme) || SCHEME_PATTERN.test(host) || !URL.canParse(urlText)) return undefined;
 
 	const url = new URL(urlText);
 	if (url.username || url.password) return undefined;
 	const proxyPath = url.pathname.replace(/\/+/g, "/").replace(/\/$/, "").replace(API_SUFFIX_PATTERN, "");
-	url.hostname = WILDCARD_REPLACEMENTS.get(url.hostname) ?? url.hostname;
-	if (url.protocol === "http:" && proxyPath === "" && !/:\d+$/.test(host)) {
-		url.port = String(DEFAULT_PORTS[runner]);
-	}
-	return url.origin + proxyPath;
+	const hostname = WILDCARD_REPLACEMENTS.get(url.hostname) ?? url.hostname;
+	// `url.port` is empty for a typed port 80 too.
+	const typedPort = /:(\d+)$/.exec(host)?.[1];
+	const port = url.protocol === "http:" && proxyPath === "" ? (typedPort ?? DEFAULT_PORTS[runner]) : url.port;
+	return `${url.protocol}//${hostname}${port ? `:${port}` : ""}${proxyPath}`;
 }
