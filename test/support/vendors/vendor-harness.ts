@@ -42,7 +42,12 @@ export function createVendorHarness(
 ) {
 	const requests = [];
 	const provider = createCloudProviders(async (url, init) => {
-		requests.push({ ...init, url, body: init.body && JSON.parse(init.body) });
+		requests.push({
+			...init,
+			url,
+			headers: Object.fromEntries(init.headers),
+			body: init.body && JSON.parse(init.body),
+		});
 		return createResponse(init);
 	})[vendor];
 

@@ -103,8 +103,8 @@ export function OnDeviceScreen(): ReactElement {
 		<Screen title={name} footer={renderAction()}>
 			<ProviderHero
 				providerId="onDevice"
-				title="Answers without a connection"
-				detail="The system’s own model runs on the phone. Your words stay on it, and it works on a plane."
+				title="Works with no connection"
+				detail="On phones that have one, the system’s own model answers, even on a plane."
 			/>
 			<ListSection footer={isSelectable ? LIMITS_NOTE : undefined}>
 				<ListRow icon={Cpu} title={SYSTEM_MODEL_NAME} subtitle={label} subtitleTone={tone} hasStatusDot />

@@ -52,7 +52,7 @@ export function ProviderPicker({ isOpen, onClose }: ProviderPickerProps): ReactE
 	}
 
 	function getSubtitle(): string {
-		if (!isOnline) return "You’re offline, so only this phone can answer.";
+		if (!isOnline) return "Your desktop and the cloud need a connection.";
 		return blocker === "no_provider" ? describeChatError(blocker).detail : "Your conversation carries over.";
 	}
 

@@ -31,7 +31,7 @@ export function useConsentDialog(): ConsentDialog {
 		<Dialog
 			isOpen={isOpen}
 			title={`Share this conversation with ${vendorName}?`}
-			message={`To carry on where you left off, ${vendorName} gets up to 30 of its latest messages, including those from before you switched. Amble asks once for each conversation.`}
+			message={`To carry on where you left off, ${vendorName} gets up to 30 recent messages, including those from before you switched. Amble asks once for each conversation.`}
 			confirmLabel="Share"
 			onConfirm={() => answerRequest(true)}
 			onCancel={() => answerRequest(false)}

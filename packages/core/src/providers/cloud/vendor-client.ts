@@ -43,10 +43,18 @@ async function runWithTimeout<Result>(
 	}
 }
 
+/** By default, the `fetch` of Expo stores cookies and can write a response to an unencrypted disk cache. */
+function disableCookiesAndCache(fetch: typeof globalThis.fetch): typeof globalThis.fetch {
+	return (url, init) => {
+		const headers = new Headers(init?.headers);
+		headers.set("cache-control", "no-store");
+		return fetch(url, { ...init, headers, credentials: "omit" });
+	};
+}
+
 export function createVendorClient(vendor: CloudVendor, baseFetch: typeof globalThis.fetch): VendorClient {
 	const adapter = VENDOR_ADAPTERS[vendor];
-	// The `fetch` of Expo stores and sends cookies by default.
-	const fetch: typeof baseFetch = (url, init) => baseFetch(url, { ...init, credentials: "omit" });
+	const fetch = disableCookiesAndCache(baseFetch);
 	const classifyFailure: ClassifyFailure = (failure) => classifyVendorFailure(failure, adapter.errorPatterns);
 
 	function createFetchJson(signal: AbortSignal): FetchJson {

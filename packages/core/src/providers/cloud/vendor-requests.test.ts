@@ -8,7 +8,11 @@ async function captureRequest(vendor, options = {}) {
 	return requests[0];
 }
 
-const COMMON_HEADERS = { "content-type": "application/json", "user-agent": expect.stringMatching(/^ai/) };
+const COMMON_HEADERS = {
+	"cache-control": "no-store",
+	"content-type": "application/json",
+	"user-agent": expect.stringMatching(/^ai/),
+};
 const BEARER_HEADER = { authorization: `Bearer ${ACCEPTED_KEY}` };
 
 describe("a reply request", () => {
