@@ -1,6 +1,9 @@
+// biome-ignore-all lint/correctness/noEmptyPattern: Playwright reads a fixture's dependencies from its first parameter.
 import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
+import { createInterface } from "node:readline";
+import type { PhoneClient } from "@amble/core/phone-client";
 import type { Database } from "@amble/core/store/database";
 import { test as baseTest, expect } from "@playwright/test";
 import type { DesktopServices } from "../../../apps/desktop/src/desktop-session";
@@ -8,7 +11,8 @@ import { openDesktopServices } from "../../../apps/desktop/src/services/desktop-
 import { openSecretFile } from "../../../apps/desktop/src/services/secret-location";
 import { type FakeRunner, startFakeRunner } from "../../fakes/fake-runner";
 import { openTestDatabase } from "../../support/test-database";
-import { type Environment, hasExited, startProcess, stopProcess } from "./support/processes";
+import { startPhone } from "./support/phone";
+import { type Environment, hasExited, runProgram, startProcess, stopProcess } from "./support/processes";
 import { startVirtualDesktop, type VirtualDesktop } from "./support/virtual-desktop";
 import { createWindowDriver, type WindowDriver } from "./support/window-driver";
 
@@ -17,6 +21,8 @@ const MAIN_PATH = path.join(__dirname, "../../../apps/desktop/src/main.ts");
 interface LaunchOptions {
 	entryPath?: string;
 	environment?: Environment;
+	/** Any other line on the app's standard error fails the test. */
+	ignoredErrorLine?: RegExp;
 }
 
 export interface Desktop extends WindowDriver {
@@ -30,14 +36,15 @@ export interface Desktop extends WindowDriver {
 	launch(options?: LaunchOptions): Promise<void>;
 	quit(): Promise<void>;
 	isRunning(): boolean;
+	/** Makes every further write of the app to a file fail. */
+	simulateFullDisk(): Promise<unknown>;
 }
 
 export const test = baseTest.extend<
-	{ runner: FakeRunner; desktop: Desktop },
+	{ runner: FakeRunner; phone: PhoneClient; desktop: Desktop },
 	{ virtualDesktop: VirtualDesktop }
 >({
 	virtualDesktop: [
-		// biome-ignore lint/correctness/noEmptyPattern: Playwright reads a fixture's dependencies from this pattern.
 		async ({}, use) => {
 			const virtualDesktop = await startVirtualDesktop();
 			await use(virtualDesktop);
@@ -46,11 +53,16 @@ export const test = baseTest.extend<
 		{ scope: "worker" },
 	],
 
-	// biome-ignore lint/correctness/noEmptyPattern: Playwright reads a fixture's dependencies from this pattern.
 	async runner({}, use) {
 		const runner = await startFakeRunner();
 		await use(runner);
 		await runner.stop();
+	},
+
+	async phone({}, use) {
+		const phone = await startPhone();
+		await use(phone);
+		await phone.close();
 	},
 
 	async desktop({ virtualDesktop, runner }, use, testInfo) {
@@ -68,7 +80,7 @@ export const test = baseTest.extend<
 			"0",
 		];
 		const children: ReturnType<typeof startProcess>[] = [];
-		let errorOutput = "";
+		const errorLines: string[] = [];
 
 		const desktop: Desktop = {
 			...driver,
@@ -79,14 +91,14 @@ export const test = baseTest.extend<
 				const database = await openTestDatabase(services);
 				return action(database, services).finally(() => database.close().then(services.closeStorage));
 			},
-			async launch({ entryPath = MAIN_PATH, environment } = {}) {
+			async launch({ entryPath = MAIN_PATH, environment, ignoredErrorLine } = {}) {
 				const child = startProcess(process.execPath, ["--import", "tsx", entryPath, ...flags], {
 					...virtualDesktop.environment,
 					...environment,
 				});
 				child.stdout.resume();
-				child.stderr.on("data", (chunk) => {
-					errorOutput += chunk;
+				createInterface(child.stderr).on("line", (line) => {
+					if (!ignoredErrorLine?.test(line)) errorLines.push(line);
 				});
 				children.push(child);
 				await driver.activateWindow();
@@ -95,6 +107,8 @@ export const test = baseTest.extend<
 			async quit() {
 				await Promise.all(children.map(stopProcess));
 			},
+			simulateFullDisk: () =>
+				runProgram("prlimit", [`--pid=${children[0].pid}`, "--fsize=0"], virtualDesktop.environment),
 			isRunning: () => !children.every(hasExited),
 		};
 
@@ -108,7 +122,7 @@ export const test = baseTest.extend<
 		}
 		await desktop.quit();
 		await rm(workDirectory, { recursive: true, force: true });
-		expect(errorOutput).toBe("");
+		expect(errorLines).toEqual([]);
 	},
 });
 

@@ -13,7 +13,7 @@ function hasLabel(element: AccessibleElement, label: Label) {
 	return typeof label === "string" ? element.label === label : label.test(element.label);
 }
 
-async function retryUntilResolved<Result>(attempt: () => Promise<Result>) {
+export async function retryUntilResolved<Result>(attempt: () => Promise<Result>) {
 	const results: Result[] = [];
 	await expect(async () => results.push(await attempt())).toPass(POLLING);
 	return results[0];
@@ -28,6 +28,8 @@ export function createWindowDriver({ environment, accessibility }: VirtualDeskto
 	const listLabels = async () =>
 		(await accessibility.listElements()).map(({ label }) => label).filter(Boolean);
 	const matchLabel = (label: Label) => (typeof label === "string" ? label : expect.stringMatching(label));
+	const isWindowVisible = () =>
+		runXdotool("search", "--onlyvisible", "--name", "^Amble$").then(Boolean, () => false);
 	const pressKeys = (...keys: string[]) => runXdotool("key", ...keys);
 	const typeText = (text: string) => runXdotool("type", "--delay", 2, "--", text);
 
@@ -85,10 +87,14 @@ export function createWindowDriver({ environment, accessibility }: VirtualDeskto
 		async activateWindow(title?: string) {
 			await runXdotool("windowactivate", "--sync", await findWindowId(title));
 		},
-		isWindowVisible: () =>
-			runXdotool("search", "--onlyvisible", "--name", "^Amble$").then(Boolean, () => false),
+		isWindowVisible,
+		async closeWindow() {
+			await pressKeys("alt+F4");
+			await expect.poll(isWindowVisible).toBe(false);
+		},
 		async minimizeWindow() {
 			await runXdotool("windowminimize", await findWindowId());
+			await expect.poll(isWindowVisible).toBe(false);
 		},
 		async resizeWindow(width: number, height: number) {
 			await runXdotool(

@@ -9,6 +9,7 @@ import {
 import { findRow } from "@amble/core/store/schema";
 import type { Observable } from "@amble/core/utilities/observable";
 import { throttle } from "es-toolkit/function";
+import { convertToPlainText } from "../markdown/plain-text";
 import type { BindingContext } from "../window-context";
 import type { Composer } from "./bind-composer";
 import { createMessageModel, type MessageModel } from "./message-model";
@@ -134,7 +135,7 @@ export function bindMessages(
 			await mapStorageError(deleteMessage(database, messageConversationId, messageId));
 			composer.requestFocus();
 		},
-		select_text: context.dialogs.showSelectableText,
+		select_text: (text) => context.dialogs.showSelectableText(convertToPlainText(text)),
 		open_link: (url) => openLink(context, url),
 	});
 

@@ -19,7 +19,9 @@ interface BlockRow extends TextRow {
 	list_depth: number;
 	is_quoted: boolean;
 	language: string;
-	columns: { width: number; alignment: string }[];
+	columns: { min_width: number; extra_width: number; alignment: string }[];
+	total_min_width: number;
+	total_extra_width: number;
 	rows: TextRow[][];
 }
 
@@ -44,6 +46,7 @@ function createTextRow(text: RichText): TextRow {
 
 function createBlockRow(block: Block): BlockRow {
 	const code = block.kind === "code" ? block.code : "";
+	const columns = block.kind === "table" ? block.columns : [];
 	return {
 		...createTextRow(block.kind === "text" ? block.text : { markup: "", plainText: code }),
 		kind: block.kind,
@@ -52,7 +55,13 @@ function createBlockRow(block: Block): BlockRow {
 		list_depth: block.listDepth,
 		is_quoted: block.isQuoted,
 		language: block.kind === "code" ? block.language : "",
-		columns: block.kind === "table" ? block.columns : [],
+		columns: columns.map(({ minWidth, extraWidth, alignment }) => ({
+			min_width: minWidth,
+			extra_width: extraWidth,
+			alignment,
+		})),
+		total_min_width: columns.reduce((total, { minWidth }) => total + minWidth, 0),
+		total_extra_width: columns.reduce((total, { extraWidth }) => total + extraWidth, 0),
 		rows: block.kind === "table" ? block.rows.map((cells) => cells.map(createTextRow)) : [],
 	};
 }

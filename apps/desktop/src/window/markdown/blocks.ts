@@ -2,8 +2,9 @@ import type { MarkedToken, Token, Tokens } from "marked";
 import { createRichText, makeBold, type RichText } from "./markup";
 
 const CHARACTER_WIDTH_PX = 8.4;
-const MIN_COLUMN_WIDTH_PX = 32;
-const MAX_COLUMN_WIDTH_PX = 240;
+/** A table scrolls sideways rather than wrap a column's text below this width. */
+const MIN_WRAPPED_WIDTH_PX = 130;
+const MAX_COLUMN_WIDTH_PX = 480;
 const WIDE_CHARACTER_PATTERN = /[\u2E80-\uD7FF\uF900-\uFFEF]/g;
 
 interface Nesting {
@@ -12,7 +13,9 @@ interface Nesting {
 }
 
 interface TableColumn {
-	width: number;
+	minWidth: number;
+	/** The further width that its longest cell could use. */
+	extraWidth: number;
 	alignment: "left" | "center" | "right";
 }
 
@@ -45,8 +48,9 @@ function createTable({ header, rows: bodyRows, align }: Tokens.Table): BlockCont
 	];
 	const columns = align.map((alignment, columnIndex): TableColumn => {
 		const cellWidths = rows.map((cells) => estimateTextWidth(cells[columnIndex]?.plainText ?? ""));
-		const width = Math.min(MAX_COLUMN_WIDTH_PX, Math.max(MIN_COLUMN_WIDTH_PX, ...cellWidths));
-		return { width, alignment: alignment ?? "left" };
+		const width = Math.min(MAX_COLUMN_WIDTH_PX, Math.max(...cellWidths));
+		const minWidth = Math.min(width, MIN_WRAPPED_WIDTH_PX);
+		return { minWidth, extraWidth: width - minWidth, alignment: alignment ?? "left" };
 	});
 	return { kind: "table", columns, rows };
 }

@@ -8,23 +8,15 @@ export interface RichText {
 }
 
 const STYLE_DELIMITERS = { strong: "**", em: "*", del: "~~" };
-const ASCII_PUNCTUATION_PATTERN = /[!-/:-@[-`{-~]/g;
-const EDGE_WHITESPACE_PATTERN = /^[^\S\n]|[^\S\n]$/gm;
-const EDGE_CHARACTER_PATTERN = /^[\p{L}\p{N}]|[\p{L}\p{N}]$/gu;
-
-function encodeCharacter(character: string): string {
-	return `&#${character.codePointAt(0)};`;
-}
+/** ASCII punctuation, and the first and last character of each line. */
+const ESCAPED_CHARACTER_PATTERN = /[!-/:-@[-`{-~]|^.|.$/gmu;
 
 /**
  * Makes `text` literal. Its first and last characters become entities, because a style's delimiter is
  * recognized between any two punctuation marks, but not between a letter and a punctuation mark.
  */
 export function escapeMarkup(text: string): string {
-	return text
-		.replace(ASCII_PUNCTUATION_PATTERN, encodeCharacter)
-		.replace(EDGE_WHITESPACE_PATTERN, encodeCharacter)
-		.replace(EDGE_CHARACTER_PATTERN, encodeCharacter);
+	return text.replace(ESCAPED_CHARACTER_PATTERN, (character) => `&#${character.codePointAt(0)};`);
 }
 
 export function colorMarkup(markup: string, color: string): string {

@@ -1,3 +1,8 @@
+import {
+	isInstructionsTooLong,
+	normalizeInstructions,
+	saveInstructions,
+} from "@amble/core/chat/instructions";
 import { MAX_INSTRUCTIONS_LENGTH } from "@amble/core/limits";
 import type { Settings } from "@amble/core/store/schema";
 import { formatCount } from "@amble/core/utilities/count-format";
@@ -31,13 +36,15 @@ export function bindSettings(context: BindingContext): void {
 	const theme = context.getGlobal<Pick<Settings, "appearance">>("Theme");
 
 	function showInstructionsStatus(status: keyof typeof INSTRUCTIONS_STATUSES): void {
-		const length = countCharacters(settingsGlobal.instructions).toLocaleString("en-US");
+		const length = countCharacters(normalizeInstructions(settingsGlobal.instructions)).toLocaleString(
+			"en-US",
+		);
 		settingsGlobal.instructions_length = `${length} of ${formatCount(MAX_INSTRUCTIONS_LENGTH, "character")}`;
 		settingsGlobal.instructions_status = INSTRUCTIONS_STATUSES[status];
 	}
 
 	const scheduleSave = debounce(() => {
-		context.saveSettings({ instructions: settingsGlobal.instructions.trim() }).then(
+		saveInstructions(context.app.database, settingsGlobal.instructions).then(
 			() => showInstructionsStatus("saved"),
 			() => showInstructionsStatus("failed"),
 		);
@@ -53,7 +60,7 @@ export function bindSettings(context: BindingContext): void {
 	context.addCleanup(scheduleSave.flush);
 	context.bindCallbacks(settingsGlobal, {
 		instructions_edited() {
-			const isTooLong = countCharacters(settingsGlobal.instructions) > MAX_INSTRUCTIONS_LENGTH;
+			const isTooLong = isInstructionsTooLong(settingsGlobal.instructions);
 			showInstructionsStatus(isTooLong ? "tooLong" : "editing");
 			if (isTooLong) scheduleSave.cancel();
 			else scheduleSave();

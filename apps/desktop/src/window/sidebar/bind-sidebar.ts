@@ -11,7 +11,7 @@ import { type ConversationAction, runConversationAction } from "../chat/conversa
 import { ListModel } from "../list-model";
 import { createStyledText } from "../markdown/block-model";
 import type { BindingContext } from "../window-context";
-import { highlightMatches } from "./highlight";
+import { highlightMatches, joinSegments } from "./highlight";
 
 const SEARCH_DELAY_MS = 150;
 /** An import or a first sync changes the list hundreds of times a second. */
@@ -25,7 +25,6 @@ interface ConversationRow {
 	provider_kind: string;
 	provider_name: string;
 	is_result: boolean;
-	highlighted_title: StyledText;
 	highlighted_snippet: StyledText;
 }
 
@@ -84,17 +83,14 @@ export function bindSidebar(context: BindingContext, chatScreen: ChatScreen): vo
 	function createRow(item: SidebarItem): ConversationRow | undefined {
 		const result = resolveItem(item);
 		if (!result) return undefined;
-		const highlightColor = String(conversations.highlight_color);
-		const title = highlightMatches(result.title, highlightColor);
-		const snippet = highlightMatches(result.snippet, highlightColor);
+		const snippet = highlightMatches(result.snippet, String(conversations.highlight_color));
 		return {
-			title: title.plainText,
+			title: joinSegments(result.title),
 			snippet: snippet.plainText,
 			time: formatListTime(result.timestamp, database.getNowMs()),
 			provider_kind: getProviderKind(result.providerId),
 			provider_name: getProviderName(result.providerId),
 			is_result: result === item,
-			highlighted_title: createStyledText(title),
 			highlighted_snippet: createStyledText(snippet),
 		};
 	}

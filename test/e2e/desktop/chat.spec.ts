@@ -1,0 +1,144 @@
+import { expect, test } from "./fixtures";
+import { confirmDialog, launchWithConversation, sendMessage } from "./support/steps";
+
+const NUMBERED_TEXTS = Array.from({ length: 5_000 }, (_, index) => `Number ${index}.`);
+
+test("Shift+Enter adds a line and Enter sends", async ({ desktop, runner }) => {
+	runner.configure({ reply: "Run this:\n\n```sh\nls -l\n```" });
+	await desktop.launch();
+	await desktop.waitForFocus("Message");
+
+	await desktop.pressKeys("a", "shift+Return", "b", "Return");
+
+	await desktop.waitForLabel("a\nb");
+	await desktop.waitForLabel("ls -l");
+	expect(await desktop.readField("Message")).toBe("");
+});
+
+test("Escape stops a reply and keeps its text", async ({ desktop, runner }) => {
+	runner.configure({ reply: ["First part.", " Second part."], pauseAfterTokenCount: 1 });
+	await desktop.launch();
+	await sendMessage(desktop, "Hello");
+	await desktop.waitForLabel("First part.");
+
+	await desktop.pressKeys("Escape");
+
+	await desktop.waitForLabel("Stopped · demo");
+	await desktop.waitForLabel("First part.");
+});
+
+test("Retry answers once the runner is up and its guidance has cleared", async ({ desktop, runner }) => {
+	runner.configure({ reply: "Back again." });
+	await runner.stop();
+	await desktop.launch();
+	await sendMessage(desktop, "Hello");
+	await desktop.waitForLabel("Ollama isn’t running");
+
+	await runner.start();
+	await desktop.waitForNoLabel("Start Ollama");
+	await desktop.clickControl("Retry");
+
+	await desktop.waitForLabel("Back again.");
+});
+
+test("the model chip chooses the model of the next reply by keyboard", async ({ desktop, runner }) => {
+	runner.configure({ reply: "Hi.", models: ["large", "small"].map((name) => ({ name, kind: "chat" })) });
+	await desktop.launch();
+	await desktop.waitForLabel("Ollama · large");
+
+	await desktop.focusControl("Model");
+	await desktop.pressKeys("Return", "Down", "Down", "Return");
+
+	await desktop.waitForLabel("Ollama · small");
+});
+
+test("Up edits the last message, which replaces it and its reply", async ({ desktop, runner }) => {
+	runner.configure({ reply: "New reply." });
+	await launchWithConversation(desktop, ["Plan Saturday", "Old reply."]);
+	await desktop.waitForLabel("Copy reply");
+
+	await desktop.pressKeys("Up");
+	await desktop.waitForLabel("Editing your message");
+	await desktop.typeText(" morning\n");
+
+	await desktop.waitForLabel("Plan Saturday morning");
+	await desktop.waitForLabel("New reply.");
+	await desktop.waitForNoLabel("Old reply.");
+});
+
+test("Copy puts a reply's Markdown on the clipboard", async ({ desktop }) => {
+	await launchWithConversation(desktop, ["Hello", "**Bold**\n\n- 你好"]);
+
+	await desktop.clickControl("Copy reply");
+
+	await expect.poll(desktop.readClipboard).toBe("**Bold**\n\n- 你好");
+});
+
+test("Delete removes one message", async ({ desktop }) => {
+	await launchWithConversation(desktop, ["Hello", "Unwanted reply."]);
+
+	await desktop.clickControl("Delete reply");
+	await confirmDialog(desktop, "Delete");
+
+	await desktop.waitForNoLabel("Unwanted reply.");
+	await desktop.waitForLabel("Copy message");
+});
+
+test("a failed save shows an error and keeps the typed text", async ({ desktop }) => {
+	await desktop.launch();
+	await desktop.simulateFullDisk();
+
+	await sendMessage(desktop, "Keep this");
+
+	await desktop.waitForLabel("Couldn’t save");
+	expect(await desktop.readField("Message")).toBe("Keep this");
+});
+
+test("opening a chat has the runner evaluate its context", async ({ desktop, runner }) => {
+	await launchWithConversation(desktop, ["Hello", "Hi."]);
+
+	await expect.poll(() => runner.chatRequests[0]?.maxTokenCount).toBe(1);
+});
+
+test("Page Up reaches messages before the first page of 5,000, and Jump to latest returns", async ({
+	desktop,
+}) => {
+	await launchWithConversation(desktop, NUMBERED_TEXTS);
+	await desktop.waitForLabel("Number 4998.");
+
+	await expect
+		.poll(() => desktop.pressKeys("Page_Up").then(desktop.listLabels), { intervals: [0] })
+		.toContainEqual(expect.stringMatching(/^Number 48\d\d/));
+	await desktop.clickControl("Jump to latest");
+
+	await desktop.waitForLabel("Number 4998.");
+});
+
+test("a stream does not move a reader who has scrolled up", async ({ desktop, runner }) => {
+	const listVisibleTexts = async () =>
+		(await desktop.listLabels()).filter((label) => /^Number \d\d/.test(label));
+	runner.configure({ reply: "Paragraph.\n\n".repeat(30), pauseAfterTokenCount: 1 });
+	await launchWithConversation(desktop, NUMBERED_TEXTS.slice(0, 50));
+	await sendMessage(desktop, "Go on");
+	await desktop.waitForLabel("Paragraph.");
+	await desktop.pressKeys("Page_Up");
+	await desktop.waitForNoLabel("Paragraph.");
+	const textsBeforeStream = await listVisibleTexts();
+
+	runner.configure({ pauseAfterTokenCount: undefined });
+	await desktop.waitForLabel("Send");
+
+	expect(await listVisibleTexts()).toEqual(textsBeforeStream);
+});
+
+test("a search result opens at its message", async ({ desktop }) => {
+	await launchWithConversation(desktop, NUMBERED_TEXTS);
+
+	await desktop.pressKeys("ctrl+f");
+	await desktop.typeText("1234.");
+	await desktop.waitForLabel("1 result");
+	await desktop.pressKeys("Return");
+
+	await desktop.waitForLabel("Number 1234.");
+	await desktop.waitForLabel("Number 1235.");
+});

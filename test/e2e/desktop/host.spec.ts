@@ -1,0 +1,36 @@
+import { expect, test } from "./fixtures";
+import { scanPairingCode, showPairingCode } from "./support/phone";
+
+test("leaving Host ends the pairing code", async ({ desktop, phone }) => {
+	await desktop.launch();
+	await showPairingCode(desktop);
+	const payload = await scanPairingCode(desktop);
+
+	await desktop.pressKeys("ctrl+n");
+	await desktop.waitForLabel("What’s on your mind?");
+
+	expect(await phone.pairHost(payload)).toEqual({ status: "failed", reason: "invalidCode" });
+});
+
+test("a port in use says what to do", async ({ desktop, runner }) => {
+	await desktop.launch();
+	await desktop.clickControl("Host");
+
+	await desktop.fillField("Port", `${new URL(runner.url).port}\t`);
+	await desktop.clickControl("Server");
+
+	await desktop.waitForLabel("Quit the program that uses it, or choose another port.");
+});
+
+test("a saved token reaches LM Studio and is shown masked", async ({ desktop, runner }) => {
+	runner.configure({ token: "lm-studio-token-k3Fz" });
+	await desktop.launch();
+	await desktop.clickControl("Host");
+	await desktop.clickControl("LM Studio");
+	await desktop.waitForLabel("LM Studio needs a valid access token");
+
+	await desktop.fillField("Access token", "lm-studio-token-k3Fz\n");
+
+	await desktop.waitForLabel("Running");
+	await desktop.waitForLabel("Remove token ••••••••k3Fz");
+});
