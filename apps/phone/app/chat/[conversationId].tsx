@@ -2,6 +2,7 @@ import { conversationSchema } from "@amble/core/store/entities";
 import { Redirect, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { ChatScreen } from "../../components/chat/chat-screen";
+import { VoiceProvider } from "../../components/voice/voice-provider";
 
 export default function ChatRoute(): ReactElement {
 	const { conversationId, messageId } = useLocalSearchParams<{
@@ -12,5 +13,9 @@ export default function ChatRoute(): ReactElement {
 	// A link can hold any text, and the host would reject rows that were stored under it.
 	if (!conversationSchema.shape.id.safeParse(conversationId).success) return <Redirect href="/" />;
 
-	return <ChatScreen key={conversationId} conversationId={conversationId} initialMessageId={messageId} />;
+	return (
+		<VoiceProvider key={conversationId}>
+			<ChatScreen conversationId={conversationId} initialMessageId={messageId} />
+		</VoiceProvider>
+	);
 }

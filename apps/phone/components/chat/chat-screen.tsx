@@ -1,12 +1,10 @@
 import type { TurnOptions } from "@amble/core/chat/chat-service";
 import { describeChatError } from "@amble/core/chat/error-descriptions";
 import { removeMarkdownMarks } from "@amble/core/store/conversation-summary";
-import WifiOff from "lucide-react-native/icons/wifi-off";
 import { type ReactElement, useRef, useState } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import { AccessibilityInfo, Keyboard, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useClient } from "../../hooks/use-client";
-import { useObservable } from "../../hooks/use-observable";
 import { useStoreRow } from "../../hooks/use-store";
 import { useTurnRequest } from "../../hooks/use-turn-request";
 import { useTheme } from "../../theme/theme-provider";
@@ -20,8 +18,8 @@ import { ChatBody } from "./chat-body";
 import { ChatHeader } from "./chat-header";
 import { Composer, type ComposerHandle } from "./composer";
 import type { MessageListHandle } from "./message-list";
+import { OfflineStrip } from "./offline-strip";
 import { useMessageActions } from "./use-message-actions";
-import { WarningStrip } from "./warning-strip";
 
 const TURN_OPTIONS: TurnOptions = {
 	// A screen reader gets the reply once it is whole, because each token would interrupt the previous one.
@@ -42,9 +40,7 @@ interface ChatScreenProps {
 export function ChatScreen({ conversationId, initialMessageId }: ChatScreenProps): ReactElement {
 	const styles = useStyles();
 	const { scheme } = useTheme();
-	const client = useClient();
-	const { chat } = client;
-	const isOnline = useObservable(client.isOnline);
+	const { chat } = useClient();
 	const summary = useStoreRow("conversations", conversationId);
 	const paddingBottom = useBottomPadding();
 	const composerRef = useRef<ComposerHandle>(null);
@@ -65,7 +61,10 @@ export function ChatScreen({ conversationId, initialMessageId }: ChatScreenProps
 				? chat.editMessage(conversationId, editedMessageId, text, TURN_OPTIONS)
 				: chat.sendMessage(conversationId, text, TURN_OPTIONS),
 		);
-		if (isSent) listRef.current?.scrollToLatest();
+		if (isSent) {
+			Keyboard.dismiss();
+			listRef.current?.scrollToLatest();
+		}
 		return isSent;
 	}
 
@@ -78,7 +77,7 @@ export function ChatScreen({ conversationId, initialMessageId }: ChatScreenProps
 				style={styles.content}
 			>
 				<ChatHeader conversationId={conversationId} title={summary?.title} onSwitchProvider={openPicker} />
-				{!isOnline && <WarningStrip icon={WifiOff} message="Offline. Only this phone’s model can answer." />}
+				<OfflineStrip />
 				<ChatBody
 					key={reloadCount}
 					ref={listRef}

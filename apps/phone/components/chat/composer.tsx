@@ -11,6 +11,7 @@ import { SPACING } from "../../theme/tokens";
 import { openWalk } from "../conversations/navigation";
 import { IconButton } from "../ui/icon-button";
 import { TextInput } from "../ui/text-input";
+import { DictationButton } from "../voice/dictation-button";
 import { CharacterCount } from "./character-count";
 import { EditBanner } from "./edit-banner";
 import { type MessageEdit, type SubmitMessage, useComposerState } from "./use-composer-state";
@@ -76,6 +77,7 @@ export function Composer({ ref, conversationId, onSubmit }: ComposerProps): Reac
 						onChangeText={setText}
 					/>
 					<View style={styles.buttons}>
+						<DictationButton text={text} onChangeText={setText} />
 						{isStreaming && !isEditing ? (
 							<IconButton
 								icon={Square}

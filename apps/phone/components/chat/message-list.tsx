@@ -2,7 +2,7 @@ import type { ConversationView, ConversationViewState } from "@amble/core/conver
 import { LegendList, type LegendListRef } from "@legendapp/list/react-native";
 import ArrowDown from "lucide-react-native/icons/arrow-down";
 import { type ReactElement, type Ref, useEffect, useImperativeHandle, useRef, useState } from "react";
-import { View } from "react-native";
+import { Keyboard, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import { useIsSustained } from "../../hooks/use-is-sustained";
 import { SHADOWS } from "../../theme/colors";
@@ -81,8 +81,7 @@ export function MessageList({
 				}
 				maintainScrollAtEnd={!hasLaterMessages}
 				maintainVisibleContentPosition
-				keyboardDismissMode="interactive"
-				keyboardShouldPersistTaps="handled"
+				onScrollBeginDrag={Keyboard.dismiss}
 				style={styles.fill}
 				contentContainerStyle={styles.content}
 				onStartReached={hasEarlierMessages ? view.showEarlierMessages : undefined}

@@ -1,7 +1,6 @@
 import type { ChatErrorCode } from "@amble/core/chat/chat-error";
 import type { DisplayedMessage } from "@amble/core/chat/drafts";
-import { describeChatError } from "@amble/core/chat/error-descriptions";
-import { getProviderName, isProviderId, RUNNER_NAMES } from "@amble/core/providers/provider-ids";
+import { isProviderId } from "@amble/core/providers/provider-ids";
 import { router } from "expo-router";
 import RotateCw from "lucide-react-native/icons/rotate-cw";
 import type { ReactElement } from "react";
@@ -11,6 +10,7 @@ import { useHostPairing } from "../../hooks/use-store";
 import { getProviderRoute } from "../providers/provider-routes";
 import { Button } from "../ui/button";
 import { Notice } from "../ui/notice";
+import { describeReplyError } from "./describe-reply-error";
 
 /** Errors that the provider's own screen can resolve, with the label of the button that leads there. */
 const SETUP_LABELS: ReadonlyMap<string, string> = new Map<ChatErrorCode, string>([
@@ -34,7 +34,9 @@ interface ReplyErrorProps {
 export function ReplyError({ reply, onRetry, onSwitchProvider }: ReplyErrorProps): ReactElement {
 	const { status, providerId, errorCode = "unknown_error" } = reply;
 	const hostPairing = useHostPairing();
-	const connection = useObservable(useClient().hostConnection.state);
+	const client = useClient();
+	// The description names the runner once the host has connected.
+	useObservable(client.hostConnection.state);
 	const retryButton = <Button label="Retry" icon={RotateCw} size="small" onPress={onRetry} />;
 
 	if (status === "interrupted") {
@@ -50,11 +52,7 @@ export function ReplyError({ reply, onRetry, onSwitchProvider }: ReplyErrorProps
 	}
 
 	const setupLabel = SETUP_LABELS.get(errorCode);
-	const description = describeChatError(errorCode, {
-		providerName: getProviderName(providerId) || undefined,
-		hostName: hostPairing?.hostName || undefined,
-		runnerName: connection.status === "connected" ? RUNNER_NAMES[connection.hostStatus.runner] : undefined,
-	});
+	const description = describeReplyError(client, errorCode, providerId);
 
 	return (
 		<Notice tone="error" code={errorCode} {...description}>

@@ -11,6 +11,7 @@ import { Markdown } from "../markdown/markdown";
 import { CopyButton } from "../ui/copy-button";
 import { IconButton } from "../ui/icon-button";
 import { Text } from "../ui/text";
+import { ReadAloudButton } from "../voice/read-aloud-button";
 import { useBubbleStyles } from "./bubble-styles";
 import { ReplyError } from "./reply-error";
 import { TypingDots } from "./typing-dots";
@@ -58,6 +59,7 @@ export function ReplyMessage({ messageId, reply, dispatchAction }: ReplyMessageP
 				{!isStreaming && (
 					<>
 						{hasText && <CopyButton label="Copy reply" text={text} />}
+						{hasText && <ReadAloudButton messageId={messageId} text={text} />}
 						{!hasFailed && (
 							<IconButton icon={RotateCw} label="Retry reply" {...ACTION_BUTTON_PROPS} onPress={retryReply} />
 						)}

@@ -11,8 +11,6 @@ import { Badge } from "../ui/badge";
 import { Pressable, type PressableProps } from "../ui/pressable";
 import { Text } from "../ui/text";
 
-export const ESTIMATED_CARD_HEIGHT = 96;
-
 const PROVIDER_KIND_ICONS = { desktopHost: Monitor, onDevice: Smartphone, cloud: Cloud };
 
 interface ConversationCardProps extends Omit<PressableProps, "children" | "style"> {

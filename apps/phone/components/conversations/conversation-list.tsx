@@ -1,16 +1,17 @@
 import { getGreeting } from "@amble/core/utilities/time-format";
 import { LegendList } from "@legendapp/list/react-native";
 import { type ReactElement, useRef } from "react";
-import { StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 import { GUTTER, SPACING } from "../../theme/tokens";
 import { Text } from "../ui/text";
 import { useBottomPadding } from "../ui/use-bottom-padding";
-import { ESTIMATED_CARD_HEIGHT } from "./conversation-card";
 import { ConversationRow } from "./conversation-row";
 import { START_BAR_HEIGHT, StartBar } from "./start-bar";
 import { SyncStatusLine } from "./sync-status-line";
 import type { OpenConversationOverlay } from "./use-conversation-actions";
 import { useNowMs } from "./use-now-ms";
+
+const ESTIMATED_CARD_HEIGHT = 96;
 
 interface ConversationListProps {
 	conversationIds: string[];
@@ -48,7 +49,7 @@ export function ConversationList({ conversationIds, openOverlay }: ConversationL
 				estimatedItemSize={ESTIMATED_CARD_HEIGHT}
 				recycleItems={false}
 				showImmediately
-				keyboardDismissMode="on-drag"
+				onScrollBeginDrag={Keyboard.dismiss}
 				style={styles.list}
 				contentContainerStyle={{ paddingBottom }}
 			/>

@@ -9,7 +9,6 @@ export function HighlightedText({ segments }: { segments: TextSegment[] }): Reac
 	const styles = useStyles();
 
 	return segments.map((segment, index) => (
-		// biome-ignore lint/suspicious/noArrayIndexKey: A segment has no identity other than its position.
 		<Text key={index} style={segment.isMatch && styles.match}>
 			{segment.text}
 		</Text>

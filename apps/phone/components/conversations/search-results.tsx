@@ -1,16 +1,15 @@
 import type { SearchUpdate } from "@amble/core/conversations/search";
 import { formatCount } from "@amble/core/utilities/count-format";
 import { formatListTime } from "@amble/core/utilities/time-format";
-import { LegendList } from "@legendapp/list/react-native";
 import SearchX from "lucide-react-native/icons/search-x";
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { FlatList, StyleSheet } from "react-native";
 import { SPACING } from "../../theme/tokens";
 import { HeroIcon } from "../ui/hero-icon";
 import { StatusMessage } from "../ui/status-message";
 import { Text } from "../ui/text";
 import { useBottomPadding } from "../ui/use-bottom-padding";
-import { ConversationCard, ESTIMATED_CARD_HEIGHT } from "./conversation-card";
+import { ConversationCard } from "./conversation-card";
 import { HighlightedText } from "./highlighted-text";
 import { openChat } from "./navigation";
 import { useNowMs } from "./use-now-ms";
@@ -43,7 +42,7 @@ export function SearchResults({ query }: { query: string }): ReactElement {
 	}
 
 	return (
-		<LegendList
+		<FlatList
 			key={search.query}
 			data={search.results}
 			extraData={nowMs}
@@ -63,9 +62,6 @@ export function SearchResults({ query }: { query: string }): ReactElement {
 					{describeSearch(search)}
 				</Text>
 			}
-			estimatedItemSize={ESTIMATED_CARD_HEIGHT}
-			recycleItems
-			showImmediately
 			keyboardDismissMode="on-drag"
 			keyboardShouldPersistTaps="handled"
 			style={styles.list}

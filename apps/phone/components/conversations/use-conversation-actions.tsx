@@ -10,7 +10,7 @@ import { useShareConversation } from "../../hooks/use-share-conversation";
 import { Dialog } from "../ui/dialog";
 import { Menu, type MenuAnchor, type MenuItem } from "../ui/menu";
 import { PromptDialog } from "../ui/prompt-dialog";
-import { showStorageError } from "../ui/toast";
+import { getStorageErrorMessage, showStorageError } from "../ui/toast";
 
 type OverlayName = "menu" | "rename" | "delete";
 
@@ -40,6 +40,7 @@ export function useConversationActions(onDeleted?: () => void): ConversationActi
 		title: "",
 		anchor: {},
 	});
+	const [renameError, setRenameError] = useState<string>();
 	const closeOverlay = (): void => setOverlayName(undefined);
 
 	const openOverlay = useCallback<OpenConversationOverlay>(
@@ -51,9 +52,15 @@ export function useConversationActions(onDeleted?: () => void): ConversationActi
 		[database],
 	);
 
-	function submitTitle(input: string): void {
-		closeOverlay();
-		if (input !== title) renameConversation(database, conversationId, input).catch(showStorageError);
+	async function submitTitle(input: string): Promise<void> {
+		setRenameError(undefined);
+		try {
+			// Saving an unchanged automatic title would stop it from following the first message.
+			if (input !== title) await renameConversation(database, conversationId, input);
+			closeOverlay();
+		} catch {
+			setRenameError(getStorageErrorMessage());
+		}
 	}
 
 	function confirmDeletion(): void {
@@ -85,6 +92,7 @@ export function useConversationActions(onDeleted?: () => void): ConversationActi
 				initialValue={title}
 				confirmLabel="Save"
 				validate={validateTitle}
+				submitError={renameError}
 				onSubmit={submitTitle}
 				onCancel={closeOverlay}
 			/>

@@ -1,4 +1,3 @@
-// biome-ignore-all lint/suspicious/noArrayIndexKey: A token has no identity other than its position.
 import type { MarkedToken, Token, Tokens } from "marked";
 import { memo, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";

@@ -1,4 +1,3 @@
-// biome-ignore-all lint/suspicious/noArrayIndexKey: A token has no identity other than its position.
 import { isOpenableLink } from "@amble/core/chat/markdown-blocks";
 import type { MarkedToken, Token } from "marked";
 import type { ReactElement, ReactNode } from "react";

@@ -1,4 +1,3 @@
-// biome-ignore-all lint/suspicious/noArrayIndexKey: A row or cell has no identity other than its position.
 import type { Tokens } from "marked";
 import { memo, type ReactElement } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";

@@ -12,6 +12,8 @@ interface PromptDialogProps {
 	confirmLabel: string;
 	/** Returns the error to show, or undefined for a valid value. It applies from the first submission on. */
 	validate?: (value: string) => string | undefined;
+	/** The reason why the submitted value could not be saved. */
+	submitError?: string;
 	inputProps?: TextInputProps;
 	onSubmit: (value: string) => void;
 	onCancel: () => void;
@@ -23,6 +25,7 @@ export function PromptDialog({
 	label,
 	initialValue = "",
 	validate,
+	submitError,
 	inputProps,
 	onSubmit,
 	...dialogProps
@@ -52,7 +55,7 @@ export function PromptDialog({
 			<TextField
 				label={label}
 				value={value}
-				error={hasSubmitted ? validate?.(value) : undefined}
+				error={hasSubmitted ? (validate?.(value) ?? submitError) : undefined}
 				autoFocus
 				selectTextOnFocus
 				enterKeyHint="done"

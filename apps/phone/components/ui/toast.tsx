@@ -25,9 +25,13 @@ export function showToast(message: string, tone: ToastTone = "success"): void {
 	AccessibilityInfo.announceForAccessibility(message);
 }
 
-export function showStorageError(): void {
+export function getStorageErrorMessage(): string {
 	const { title, detail } = describeChatError("storage_failed");
-	showToast(`${title}. ${detail}`, "error");
+	return `${title}. ${detail}`;
+}
+
+export function showStorageError(): void {
+	showToast(getStorageErrorMessage(), "error");
 }
 
 /** Mounted once, after the navigator. */

@@ -6,11 +6,11 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { useClient } from "../../hooks/use-client";
 import { useSetting } from "../../hooks/use-store";
 import { GUTTER, SPACING } from "../../theme/tokens";
+import { describeReplyError } from "../chat/describe-reply-error";
 import { useConsentDialog } from "../providers/use-consent-dialog";
 import { Button } from "../ui/button";
 import { Text } from "../ui/text";
 import { showStorageError } from "../ui/toast";
-import { describeReplyError } from "./describe-reply-error";
 
 interface ReplyFailureProps {
 	conversationId: string;
@@ -32,9 +32,10 @@ export function ReplyFailure({
 	const providerId = useSetting("currentProviderId");
 	const [failedProviderId] = useState(providerId);
 	const { title, detail } = describeReplyError(client, errorCode, failedProviderId);
+	const needsConsent = errorCode === "consent_required" && isCloudVendor(providerId);
 
 	async function retryWithConsent(): Promise<void> {
-		if (errorCode === "consent_required" && isCloudVendor(providerId)) {
+		if (needsConsent) {
 			if (!(await requestConsent(providerId))) return;
 			await grantVendorConsent(client.database, conversationId, providerId);
 		}
@@ -56,18 +57,13 @@ export function ReplyFailure({
 			</View>
 			<View style={styles.actions}>
 				<Button
-					label="Retry"
-					icon={RotateCw}
+					label={needsConsent ? "Allow sharing" : "Retry"}
+					icon={needsConsent ? undefined : RotateCw}
 					variant="accent"
 					size="small"
 					onPress={() => void retryWithConsent().catch(showStorageError)}
 				/>
-				<Button
-					label="Switch provider"
-					variant="translucent"
-					size="small"
-					onPress={() => onSwitchProvider()}
-				/>
+				<Button label="Switch provider" variant="raised" size="small" onPress={() => onSwitchProvider()} />
 			</View>
 			{consentDialog}
 		</ScrollView>

@@ -3,7 +3,7 @@ import { useIsFocused } from "expo-router";
 import { useEffect, useState } from "react";
 import { useClient } from "../../hooks/use-client";
 import { useServices } from "../../hooks/use-services";
-import { describeReplyError } from "./describe-reply-error";
+import { describeReplyError } from "../chat/describe-reply-error";
 
 /** Runs a session while the screen is mounted, and pauses it when another screen opens above. */
 export function useWalkSession(conversationId: string): WalkSession | undefined {

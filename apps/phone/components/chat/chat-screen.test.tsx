@@ -1,0 +1,189 @@
+import { screen, waitFor } from "@testing-library/react-native";
+import {
+	enterText,
+	pressButton,
+	renderChat,
+	selectMenuItem,
+	sendMessage,
+} from "../../../../test/phone/render-chat";
+import { renderPhoneApp } from "../../../../test/phone/render-phone-app";
+import { CHAT_ID, CHAT_URL, createNumberedTexts, storeTestChat } from "../../../../test/support/test-chat";
+import { readMessageTexts } from "../../../../test/support/test-rows";
+
+describe("a reply", () => {
+	it("shows typing dots before its first token", async () => {
+		const { device } = await renderChat();
+		device.onDeviceModel.queueReply({ text: "", outcome: "stall" });
+
+		await sendMessage("Hello");
+
+		expect(await screen.findByRole("progressbar", { name: "Amble is thinking" })).toBeOnTheScreen();
+	});
+
+	it("keeps its partial text after Stop", async () => {
+		const { device } = await renderChat();
+		device.onDeviceModel.queueReply({ text: "Half a reply", outcome: "stall" });
+		await sendMessage("Hello");
+		await screen.findByText("Half a reply");
+
+		await pressButton("Stop");
+
+		expect(await screen.findByText("Stopped · On-device")).toBeOnTheScreen();
+		expect(screen.getByText("Half a reply")).toBeOnTheScreen();
+	});
+
+	it("hides the reasoning before a lone closing tag", async () => {
+		const { device } = await renderChat();
+		device.onDeviceModel.queueReply({ text: "Let me add them.</think>Four." });
+
+		await sendMessage("Two and two?");
+
+		expect(await screen.findByText("Four.")).toBeOnTheScreen();
+		expect(screen.queryByText(/Let me add them/)).not.toBeOnTheScreen();
+	});
+
+	it("names the model that wrote it", async () => {
+		await renderChat(["Hello", { text: "Hi.", model: "qwen3:8b" }]);
+
+		expect(await screen.findByText("qwen3:8b")).toBeOnTheScreen();
+	});
+
+	it("is shown as interrupted if the app ended while it streamed", async () => {
+		await renderChat(["Hello", { status: "pending" }]);
+
+		expect(await screen.findByRole("alert")).toHaveTextContent(/^The reply was/);
+	});
+});
+
+describe("a failed reply", () => {
+	it("shows the error and its code", async () => {
+		await renderChat(["Hello", { status: "error", errorCode: "stream_timeout" }]);
+
+		expect(await screen.findByRole("alert")).toHaveTextContent(/^No answer for 60 seconds.*stream_timeout$/);
+	});
+
+	it("is replaced after Retry", async () => {
+		const { device } = await renderChat(["Hello", { status: "error", errorCode: "stream_timeout" }]);
+		device.onDeviceModel.queueReply({ text: "Hi." });
+
+		await pressButton("Retry");
+
+		expect(await screen.findByText("Hi.")).toBeOnTheScreen();
+		expect(screen.queryByRole("alert")).not.toBeOnTheScreen();
+	});
+
+	it.each([
+		["key_refused", "anthropic", "Check key", "/providers/anthropic"],
+		["host_not_paired", "desktopHost", "Pair again", "/pairing"],
+	])(
+		"leads from %s to the screen that resolves it",
+		async (errorCode, providerId, name, expectedPathname) => {
+			const { getPathname } = await renderChat(["Hello", { status: "error", errorCode, providerId }]);
+
+			await pressButton(name);
+
+			await waitFor(() => expect(getPathname()).toBe(expectedPathname));
+		},
+	);
+});
+
+describe("message actions", () => {
+	it("copies a reply as Markdown", async () => {
+		const { services } = await renderChat(["Hello", "**Hi**."]);
+
+		await pressButton("Copy reply");
+
+		expect(services.copyText).toHaveBeenCalledWith("**Hi**.");
+	});
+
+	it("copies a question from its menu", async () => {
+		const { services } = await renderChat(["Hello", "Hi."]);
+		await pressButton("You said: Hello");
+
+		await selectMenuItem("Copy");
+
+		await waitFor(() => expect(services.copyText).toHaveBeenCalledWith("Hello"));
+	});
+
+	it("replaces a finished reply on retry", async () => {
+		const { client, device } = await renderChat(["Hello", "Hi."]);
+		device.onDeviceModel.queueReply({ text: "Good day." });
+
+		await pressButton("Retry reply");
+
+		await waitFor(async () =>
+			expect(await readMessageTexts(client.database, CHAT_ID)).toEqual(["Hello", "Good day."]),
+		);
+	});
+
+	it("deletes a reply after a confirmation", async () => {
+		const { client } = await renderChat(["Hello", "Hi."]);
+		await pressButton("Delete reply");
+
+		await pressButton("Delete");
+
+		await waitFor(async () => expect(await readMessageTexts(client.database, CHAT_ID)).toEqual(["Hello"]));
+	});
+});
+
+describe("the overflow menu", () => {
+	it("renames the conversation", async () => {
+		await renderChat(["Hello", "Hi."]);
+		await pressButton("More");
+		await selectMenuItem("Rename");
+
+		await enterText("Title", "Greetings");
+		await pressButton("Save");
+
+		expect(await screen.findByRole("heading", { name: "Greetings" })).toBeOnTheScreen();
+	});
+
+	it("returns to the list after deleting the conversation", async () => {
+		await renderChat(["Hello", "Hi."]);
+		await pressButton("More");
+		await selectMenuItem("Delete");
+
+		await pressButton("Delete");
+
+		expect(await screen.findByText("No conversations yet")).toBeOnTheScreen();
+	});
+});
+
+it("marks a change of provider", async () => {
+	await renderChat(["Hello", "Hi.", { text: "Again", providerId: "desktopHost" }]);
+
+	expect(await screen.findByText("Switched to Desktop")).toBeOnTheScreen();
+});
+
+it("shows a strip while offline", async () => {
+	await renderChat([], { deviceState: { isAirplaneModeOn: true } });
+
+	expect(await screen.findByRole("alert")).toHaveTextContent("Offline. Only this phone’s model can answer.");
+});
+
+it("shows a notice for a damaged page", async () => {
+	const { services, restartApp } = await renderChat(createNumberedTexts(60));
+	services.keyValueStorage.items.set(`page/${CHAT_ID}/1`, "damaged");
+
+	await restartApp(CHAT_URL);
+
+	expect(await screen.findByRole("alert")).toHaveTextContent(/^Some messages here are damaged/);
+});
+
+it("opens the conversation on a second try after a failed read", async () => {
+	const { client } = await renderPhoneApp({
+		prepareDatabase: (database) => storeTestChat(database, ["Hello"]),
+	});
+	jest.spyOn(client.database.history, "loadConversation").mockRejectedValueOnce(new Error("disk I/O error"));
+	await pressButton(/Hello/);
+
+	await pressButton("Try again");
+
+	expect(await screen.findByRole("button", { name: "You said: Hello" })).toBeOnTheScreen();
+});
+
+it("opens the list for a link whose conversation id is not a UUID", async () => {
+	await renderPhoneApp({ initialUrl: "/chat/abc" });
+
+	expect(await screen.findByText("No conversations yet")).toBeOnTheScreen();
+});

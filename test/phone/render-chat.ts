@@ -1,0 +1,36 @@
+import { act, fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { CHAT_URL, storeTestChat, type TestChatMessage } from "../support/test-chat";
+import { renderPhoneApp } from "./render-phone-app";
+import "./view-layout";
+
+/** Opens a conversation that holds `messages`, with the on-device model as the provider. */
+export async function renderChat(
+	messages: TestChatMessage[] = [],
+	options: Parameters<typeof renderPhoneApp>[0] = {},
+) {
+	const phone = await renderPhoneApp({
+		initialUrl: CHAT_URL,
+		prepareDatabase: (database) => storeTestChat(database, messages),
+		...options,
+	});
+	await screen.findByLabelText("Message");
+	return phone;
+}
+
+export async function pressButton(name: string | RegExp) {
+	await userEvent.press(await screen.findByRole("button", { name }));
+}
+
+export async function selectMenuItem(name: string) {
+	await userEvent.press(await screen.findByRole("menuitem", { name }));
+}
+
+export async function enterText(label: string, text: string) {
+	const input = await screen.findByLabelText(label);
+	await act(async () => fireEvent.changeText(input, text));
+}
+
+export async function sendMessage(text: string) {
+	await enterText("Message", text);
+	await pressButton("Send");
+}
