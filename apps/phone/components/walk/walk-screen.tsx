@@ -72,7 +72,7 @@ function WalkContent({
 		<View style={[styles.screen, { paddingTop, paddingBottom }]}>
 			<DuskGradient opacity={isPaused ? PAUSED_DUSK_OPACITY : 1} />
 			<View style={styles.header}>
-				<ProviderChip onPress={openPicker} />
+				<ProviderChip isLarge onPress={openPicker} />
 			</View>
 			<WalkFigure session={session} status={state.status} isCompact={hasFailed} onPress={handleTap} />
 			<StatusLabel status={state.status} onPress={handleTap} />

@@ -18,7 +18,7 @@ export function describePauseReason(reason: PauseReason, deviceName = "this devi
 		audio_interrupted: { title: "A call or another app took over.", detail: "The microphone is off." },
 		headphones_disconnected: {
 			title: "Your earbuds disconnected.",
-			detail: "Amble stopped so that nothing plays out loud.",
+			detail: "Amble stopped to keep this private.",
 		},
 		permission_denied: {
 			title: "Amble can’t hear you",
@@ -46,8 +46,8 @@ export function describePauseReason(reason: PauseReason, deviceName = "this devi
 			detail: "Speech recognition had a problem. Try again.",
 		},
 		voice_missing: {
-			title: "Amble has no voice to speak with",
-			detail: `Install an offline voice for your language in the settings of ${deviceName}. Replies are still in the chat.`,
+			title: "No voice is installed",
+			detail: `Install an offline voice for your language in the settings of ${deviceName}.`,
 		},
 		synthesis_failed: {
 			title: "Amble couldn’t speak",
