@@ -8,11 +8,11 @@ import {
 } from "../integration/support/fixtures";
 import { collectReply } from "../support/collect-reply";
 import { waitUntil } from "../support/wait-until";
-import { startOllamaServer } from "./ollama-server";
+import { type OllamaServer, startOllamaServer } from "./ollama-server";
 
 const EXPECTED_REPLY = "Hello from the test model. This reply is always identical. Have a nice walk!";
 
-let ollama;
+let ollama: OllamaServer;
 
 async function startDesktopWithModel(model, runner = "primary") {
 	const desktop = await startDesktopWithRunner(runner);
@@ -24,7 +24,7 @@ async function startDesktopWithModel(model, runner = "primary") {
 
 /** Returns the adapter's result with the last line that Ollama sent. */
 async function requestReply(model, texts) {
-	let responseText;
+	let responseText: Promise<string>;
 	async function fetchAndRecord(url, init) {
 		const response = await fetch(url, init);
 		responseText = response.clone().text();

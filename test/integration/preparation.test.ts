@@ -1,3 +1,4 @@
+import { flushPromises } from "../support/flush-promises";
 import { createTestMessages, readMessageTexts } from "../support/test-rows";
 import { waitUntil } from "../support/wait-until";
 import { enableFakeTimers } from "./support/fake-timers";
@@ -72,6 +73,36 @@ describe("prefill", () => {
 		await waitForFinalReply(phone, replyId);
 
 		expect(desktop.fakeRunner.chatRequests).toHaveLength(1);
+	});
+});
+
+describe("the prompt cache after a phone's reply", () => {
+	it("is not evicted by the desktop's preparation", async () => {
+		const desktop = await startDesktop();
+		const phone = await startPairedPhone(desktop);
+		await completeTurn(phone);
+		phone.chat.prepareReply(CONVERSATION_ID, { expectedText: "Go on" });
+		await waitUntil(() => desktop.fakeRunner.chatRequests.length === 2);
+
+		desktop.app.chat.prepareReply(CONVERSATION_ID);
+		await completeTurn(phone, "Go on");
+
+		expect(desktop.fakeRunner.chatRequests).toHaveLength(2);
+	});
+
+	it("is available to the desktop once the phone has left the chat", async () => {
+		const desktop = await startDesktop();
+		const phone = await startPairedPhone(desktop);
+		await completeTurn(phone);
+		phone.chat.cancelPreparation();
+		await flushPromises();
+		await phone.hostConnection.checkConnection();
+
+		desktop.app.chat.prepareReply(CONVERSATION_ID);
+
+		await waitForAssertion(() =>
+			expect(desktop.fakeRunner.chatRequests[1]).toMatchObject({ maxTokenCount: 1 }),
+		);
 	});
 });
 

@@ -167,6 +167,15 @@ describe("LM Studio", () => {
 		expect(await listLoadedModelsAfterSwitch([])).toEqual(["large"]);
 	});
 
+	it("unloads a model that the app loaded when the app closes", async () => {
+		const { app, fakeRunner } = await startDesktopWithRunner("alternative");
+		await completeTurn(app);
+
+		await app.close();
+
+		expect([...fakeRunner.loadedModels]).toEqual([]);
+	});
+
 	it("keeps a model that the user loaded", async () => {
 		expect(await listLoadedModelsAfterSwitch(["small"])).toEqual(["small", "large"]);
 	});

@@ -16,7 +16,7 @@ async function startUsedDevices() {
 	await saveUnsentText(phone.database, CONVERSATION_ID, PRIVATE_TEXT);
 	await phone.database.saveSettings({ instructions: PRIVATE_TEXT });
 	for (const vendor of CLOUD_VENDORS) await saveApiKey(phone.database, vendor, `test-key-of-${vendor}-7Qx2`);
-	await host.app.runner.SAVETOKEN;
+	await host.app.runner.setToken("runner-secret-k3Fz");
 	return { phone, desktop: { database: host.app.database, storage: host.storage } };
 }
 

@@ -59,7 +59,7 @@ export async function startDesktopApp(
 
 	return {
 		database,
-		chat: createChatService(database, createDesktopChatBackend(database.store, runner, replies)),
+		chat: createChatService(database, createDesktopChatBackend(database, runner, replies)),
 		server,
 		pairing,
 		runner,

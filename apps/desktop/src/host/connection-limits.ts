@@ -1,13 +1,15 @@
-import type { Server, Socket as TcpSocket } from "node:net";
+import type { Server } from "node:http";
+import type { Socket as TcpSocket } from "node:net";
 import type { Socket } from "socket.io";
 
 const AUTHENTICATION_TIMEOUT_MS = 10_000;
 const MAX_UNAUTHENTICATED_CONNECTION_COUNT = 32;
+const MAX_UNAUTHENTICATED_INPUT_BYTES = 64_000;
 const MAX_SEND_BUFFER_BYTES = 4_000_000;
 
 /**
- * Destroys a connection that does not authenticate in time, and the oldest such connection when there are too
- * many, so that idle connections cannot lock a phone out. Returns a function that marks one as authenticated.
+ * Destroys a connection that takes too long or sends too much before it authenticates, and the oldest one when
+ * there are too many, so that they cannot lock a phone out. Returns a function that marks one as authenticated.
  */
 export function limitUnauthenticatedConnections(server: Server): (connection: TcpSocket) => void {
 	const timers = new Map<TcpSocket, ReturnType<typeof setTimeout>>();
@@ -29,17 +31,24 @@ export function limitUnauthenticatedConnections(server: Server): (connection: Tc
 		timers.set(connection, setTimeout(destroyConnection, AUTHENTICATION_TIMEOUT_MS, connection));
 		connection.on("close", () => untrackConnection(connection));
 	});
+	server.on("upgrade", ({ socket: connection }) => {
+		connection.on("data", () => {
+			if (timers.has(connection) && connection.bytesRead > MAX_UNAUTHENTICATED_INPUT_BYTES) {
+				destroyConnection(connection);
+			}
+		});
+	});
 	return untrackConnection;
 }
 
 /** Destroys the connection of a peer that has stopped reading. */
-export function limitSendBuffer({ conn, request }: Socket): void {
+export function limitSendBuffer(engineSocket: Socket["conn"]): void {
 	let bufferedByteCount = 0;
-	conn.on("packetCreate", ({ data }: { data?: string | Uint8Array }) => {
+	engineSocket.on("packetCreate", ({ data }: { data?: string | Uint8Array }) => {
 		bufferedByteCount += data?.length ?? 0;
-		if (bufferedByteCount > MAX_SEND_BUFFER_BYTES) request.socket.destroy();
+		if (bufferedByteCount > MAX_SEND_BUFFER_BYTES) engineSocket.request.socket.destroy();
 	});
-	conn.on("drain", () => {
+	engineSocket.on("drain", () => {
 		bufferedByteCount = 0;
 	});
 }

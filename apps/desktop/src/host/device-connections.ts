@@ -55,7 +55,7 @@ export function createDeviceConnections(
 			channel.onClose(() => removeChannel(deviceId, channel));
 			channel.onEvent("connection:ping", () => channel.sendEvent("connection:pong", hostStatus.getValue()));
 			startSyncSession({ database, channel, peerId: deviceId, role: "host" });
-			serveReplies(channel, replies);
+			serveReplies(channel, deviceId, replies);
 		},
 		disconnectDevice(deviceId) {
 			for (const [channel, channelDeviceId] of deviceIdsByChannel) {

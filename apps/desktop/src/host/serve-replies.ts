@@ -20,7 +20,7 @@ export function sendFinalReply(channel: SecureChannel, message: Message): void {
  * Handles the chat events of one phone. From its `sync:pull` on, the phone receives the replies of every device.
  * A request before that, an invalid request and too many queued requests close the channel.
  */
-export function serveReplies(channel: SecureChannel, replies: ReplyService): void {
+export function serveReplies(channel: SecureChannel, deviceId: string, replies: ReplyService): void {
 	let hasReceivedPull = false;
 	let queuedRequestCount = 0;
 
@@ -41,6 +41,7 @@ export function serveReplies(channel: SecureChannel, replies: ReplyService): voi
 			else sendFinalReply(channel, event.message);
 		});
 		channel.onClose(unsubscribe);
+		channel.onClose(() => replies.prepareReply(deviceId, { type: "cancel" }));
 		for (const token of replies.listRunningReplies()) channel.sendEvent("chat:token", token);
 	});
 	channel.onEvent("chat:send", (request) => {
@@ -53,8 +54,7 @@ export function serveReplies(channel: SecureChannel, replies: ReplyService): voi
 		else channel.close();
 	});
 	channel.onEvent("chat:prepare", (preparation) => {
-		if (hasReceivedPull) replies.prepareReply(channel, preparation);
+		if (hasReceivedPull) replies.prepareReply(deviceId, preparation);
 		else channel.close();
 	});
-	channel.onClose(() => replies.prepareReply(channel, { type: "cancel" }));
 }

@@ -74,6 +74,7 @@ export async function startSocketListener(options: SocketListenerOptions): Promi
 		return undefined;
 	}
 
+	io.engine.on("connection", limitSendBuffer);
 	io.use((socket, next) => {
 		authenticateSocket(socket).then(next, (error: Error) => {
 			socket.request.socket.destroy();
@@ -81,7 +82,6 @@ export async function startSocketListener(options: SocketListenerOptions): Promi
 		});
 	});
 	io.on("connection", (socket) => {
-		limitSendBuffer(socket);
 		// Socket.IO would leave it to the peer to close the connection.
 		socket.on("disconnect", () => socket.request.socket.destroy());
 		connectCallbacks.get(socket)?.();

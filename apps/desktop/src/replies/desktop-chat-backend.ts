@@ -1,17 +1,17 @@
 import type { ChatBackend } from "@amble/core/chat/chat-backend";
 import { MAX_CONTEXT_TOKEN_COUNT } from "@amble/core/chat/context";
 import { setDraft } from "@amble/core/chat/drafts";
-import type { AppStore } from "@amble/core/store/schema";
+import type { Database } from "@amble/core/store/database";
 import type { RunnerService } from "../runners/runner-service";
 import type { ReplyService } from "./reply-service";
 
 /** Routes the window's requests to the local runner's default model. */
 export function createDesktopChatBackend(
-	store: AppStore,
+	{ store, deviceId }: Database,
 	runner: RunnerService,
 	replies: ReplyService,
 ): ChatBackend {
-	const backend: ChatBackend = {
+	return {
 		selectTarget: () => ({
 			providerId: "desktopHost",
 			model: runner.state.getValue().defaultModel,
@@ -22,7 +22,6 @@ export function createDesktopChatBackend(
 		}),
 		stopReply: replies.stopReply,
 		getPreparationModel: () => runner.state.getValue().defaultModel,
-		prepareReply: (preparation) => replies.prepareReply(backend, preparation),
+		prepareReply: (preparation) => replies.prepareReply(deviceId, preparation),
 	};
-	return backend;
 }

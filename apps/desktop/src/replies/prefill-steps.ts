@@ -1,6 +1,9 @@
-import { alternateRoles, type ChatContext } from "@amble/core/chat/context";
+import { alternateRoles, type ChatContext, type ContextMessage } from "@amble/core/chat/context";
 
-const MIN_STEP_LENGTH = 1_000;
+/** About one evaluation batch of 512 tokens. */
+const STEP_LENGTH = 2_000;
+/** Some chat templates require the last message to be the user's. */
+const CLOSING_MESSAGE: ContextMessage = { role: "user", text: "." };
 
 function countSharedMessages(context: ChatContext, cachedContext: ChatContext | undefined): number {
 	if (cachedContext?.system !== context.system) return 0;
@@ -24,12 +27,14 @@ export function listPrefillSteps(
 	const messages = alternateRoles(context.messages);
 	const sharedMessageCount = countSharedMessages({ system, messages }, cachedContext);
 	const steps: ChatContext[] = [];
-	let stepLength = 0;
-	for (const [index, { role, text }] of messages.slice(0, -1).entries()) {
-		if (index >= sharedMessageCount) stepLength += text.length;
-		if (role !== "user" || stepLength < MIN_STEP_LENGTH) continue;
-		steps.push({ system, messages: messages.slice(0, index + 1) });
-		stepLength = 0;
+	let carriedLength = 0;
+	for (const [index, { role, text }] of messages.entries()) {
+		if (index < sharedMessageCount) continue;
+		for (let endIndex = STEP_LENGTH - carriedLength; endIndex <= text.length; endIndex += STEP_LENGTH) {
+			const partialMessage = { role, text: text.slice(0, endIndex).toWellFormed() };
+			steps.push({ system, messages: [...messages.slice(0, index), partialMessage, CLOSING_MESSAGE] });
+		}
+		carriedLength = (carriedLength + text.length) % STEP_LENGTH;
 	}
 	return [...steps, context];
 }

@@ -9,15 +9,15 @@ const UNCONFIRMED_REPLY_TTL_MS = 30_000;
 
 /** The runner as a ChatProvider, with at most one preparation. A real request adopts it or aborts it. */
 export interface ReplyPreparer extends ChatProvider {
-	/** Replaces any running preparation. `owner` identifies the socket or window that asked. */
-	startPreparation(owner: object, preparation: Exclude<Preparation, { type: "cancel" }>): void;
-	/** Does nothing unless `owner` started the running preparation. */
-	cancelPreparation(owner: object): void;
+	/** Replaces any running preparation. */
+	startPreparation(deviceId: string, preparation: Exclude<Preparation, { type: "cancel" }>): void;
+	/** Does nothing unless `deviceId` started the running preparation. */
+	cancelPreparation(deviceId: string): void;
 	abortPreparation(): void;
 }
 
 interface RunningPreparation {
-	owner: object;
+	deviceId: string;
 	serializedRequest: string;
 	abortController: AbortController;
 	earlyReply?: { requestKey: string; chunks: AsyncIterable<ReplyChunk> };
@@ -93,19 +93,19 @@ export function createReplyPreparer(runner: RunnerService): ReplyPreparer {
 	}
 
 	return {
-		startPreparation(owner, request) {
+		startPreparation(deviceId, request) {
 			const serializedRequest = JSON.stringify(request);
-			if (running?.owner === owner && running.serializedRequest === serializedRequest) return;
+			if (running?.deviceId === deviceId && running.serializedRequest === serializedRequest) return;
 			abortPreparation();
-			const preparation = { owner, serializedRequest, abortController: new AbortController() };
+			const preparation = { deviceId, serializedRequest, abortController: new AbortController() };
 			running = preparation;
 			// The real request reports any error that it meets.
 			runPreparation(preparation, request).catch(() => {
 				if (running === preparation) abortPreparation();
 			});
 		},
-		cancelPreparation(owner) {
-			if (running?.owner === owner) abortPreparation();
+		cancelPreparation(deviceId) {
+			if (running?.deviceId === deviceId) abortPreparation();
 		},
 		abortPreparation,
 		streamReply(request) {

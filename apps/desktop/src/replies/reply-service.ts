@@ -9,6 +9,7 @@ import type { RunnerService } from "../runners/runner-service";
 import { createReplyPreparer } from "./reply-preparer";
 
 const MAX_CONCURRENT_REPLY_COUNT = 8;
+const CACHE_RESERVATION_MS = 2 * 60_000;
 
 /** Generates the replies of the window and of every phone. */
 export interface ReplyService extends Pick<ReplyGenerator, "listRunningReplies" | "subscribe" | "close"> {
@@ -19,8 +20,11 @@ export interface ReplyService extends Pick<ReplyGenerator, "listRunningReplies" 
 	requestReply(request: ReplyRequest, source: "local" | "peer"): Promise<Message | undefined>;
 	/** Also stops a reply whose request is still being stored. */
 	stopReply(replyId: string): void;
-	/** Does nothing while a real request needs the runner. `owner` identifies the socket or window that asks. */
-	prepareReply(owner: object, preparation: Preparation): void;
+	/**
+	 * Does nothing while a real request needs the runner. After a reply, the runner's prompt cache is reserved for
+	 * the device that asked, until it cancels or 2 minutes pass: another device's preparation would evict it.
+	 */
+	prepareReply(deviceId: string, preparation: Preparation): void;
 }
 
 function createFailingProvider(code: ChatErrorCode): ChatProvider {
@@ -36,6 +40,8 @@ export function createReplyService(database: Database, runner: RunnerService): R
 	const generator = createReplyGenerator(database);
 	const preparer = createReplyPreparer(runner);
 	const startingReplies = new Map<string, { isStopRequested: boolean }>();
+	let lastRequesterId: string | undefined;
+	let reservedUntilMs = 0;
 	let streamCount = 0;
 	let isClosed = false;
 
@@ -45,6 +51,7 @@ export function createReplyService(database: Database, runner: RunnerService): R
 			streamCount += 1;
 			request.signal.addEventListener("abort", () => {
 				streamCount -= 1;
+				reservedUntilMs = database.getNowMs() + CACHE_RESERVATION_MS;
 			});
 			return preparer.streamReply(request);
 		},
@@ -54,6 +61,12 @@ export function createReplyService(database: Database, runner: RunnerService): R
 		return (
 			startingReplies.has(replyId) ||
 			generator.listRunningReplies().some(({ messageId }) => messageId === replyId)
+		);
+	}
+
+	function isCacheAvailableTo(deviceId: string): boolean {
+		return (
+			lastRequesterId === undefined || lastRequesterId === deviceId || database.getNowMs() >= reservedUntilMs
 		);
 	}
 
@@ -74,6 +87,7 @@ export function createReplyService(database: Database, runner: RunnerService): R
 		const { messages } = await history.loadConversation(reply.conversationId);
 		const storedReply = messages.findLast(({ id }) => id === reply.id);
 		if (storedReply?.status !== "pending") return storedReply;
+		lastRequesterId = reply.originDeviceId;
 		if (!isClosed) generator.startReply({ ...storedReply, model }, context, provider);
 		return undefined;
 	}
@@ -101,10 +115,11 @@ export function createReplyService(database: Database, runner: RunnerService): R
 			if (startingReply) startingReply.isStopRequested = true;
 			else generator.stopReply(replyId);
 		},
-		prepareReply(owner, preparation) {
+		prepareReply(deviceId, preparation) {
+			if (preparation.type === "cancel" && deviceId === lastRequesterId) lastRequesterId = undefined;
 			if (isClosed || startingReplies.size > 0 || streamCount > 0) return;
-			if (preparation.type === "cancel") preparer.cancelPreparation(owner);
-			else preparer.startPreparation(owner, preparation);
+			if (preparation.type === "cancel") preparer.cancelPreparation(deviceId);
+			else if (isCacheAvailableTo(deviceId)) preparer.startPreparation(deviceId, preparation);
 		},
 		listRunningReplies: generator.listRunningReplies,
 		subscribe: generator.subscribe,

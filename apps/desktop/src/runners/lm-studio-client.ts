@@ -79,6 +79,7 @@ export function createLmStudioClient(endpoint: RunnerEndpoint): RunnerClient {
 				).instance_id;
 			}
 		},
+		unloadModel: unloadOwnInstance,
 		streamReply: (request) =>
 			streamLanguageModel(
 				{ model: provider.chatModel(request.model), maxOutputTokens: request.maxTokenCount },

@@ -34,9 +34,18 @@ export function addModelPreload(
 		const { model } = request;
 		const isLoaded = lastUse?.model === model && getNowMs() - lastUse.atMs < ASSUMED_RESIDENCY_MS;
 		if (!isLoaded) await (runningLoads.get(model) ?? startLoad(model));
-		for await (const chunk of client.streamReply(request)) {
-			recordUse(model);
-			yield chunk;
+		if (request.signal.aborted) return;
+		let hasReceivedChunk = false;
+		try {
+			for await (const chunk of client.streamReply(request)) {
+				hasReceivedChunk = true;
+				recordUse(model);
+				yield chunk;
+			}
+		} catch (error) {
+			// The request may have been waiting for a model that the runner had unloaded.
+			if (!hasReceivedChunk) lastUse = undefined;
+			throw error;
 		}
 	};
 }

@@ -18,6 +18,8 @@ export interface RunnerClient {
 	/** Lists the chat models that run on the runner's own computer. */
 	listModels(signal: AbortSignal): Promise<string[]>;
 	loadModel(model: string, signal: AbortSignal): Promise<void>;
+	/** For a runner that never evicts the model that `loadModel` loaded. It ignores failures. */
+	unloadModel?(signal: AbortSignal): Promise<void>;
 	/** Every failure is a ChatError. */
 	streamReply(request: RunnerRequest): AsyncGenerator<ReplyChunk>;
 }

@@ -8,7 +8,7 @@ import type { RunnerClient, RunnerEndpoint } from "./runner-client";
 import { getRunnerConfig, readRunnerToken } from "./runner-config";
 import type { RunnerState } from "./runner-state";
 
-const CHECK_TIMEOUT_MS = 5_000;
+const REQUEST_TIMEOUT_MS = 5_000;
 
 export type RunnerHealth = Pick<RunnerState, "status" | "models">;
 
@@ -16,8 +16,8 @@ export type RunnerHealth = Pick<RunnerState, "status" | "models">;
 export interface RunnerConnection {
 	checkHealth(): Promise<RunnerHealth>;
 	streamReply: RunnerClient["streamReply"];
-	/** Aborts any model load. */
-	close(): void;
+	/** Aborts any model load, and unloads a model that would otherwise stay in memory. */
+	close(): Promise<void>;
 }
 
 async function createRunnerClient(runner: RunnerKind, endpoint: RunnerEndpoint): Promise<RunnerClient> {
@@ -38,7 +38,7 @@ export async function openRunnerConnection(
 	return {
 		async checkHealth() {
 			try {
-				const listedModels = await client.listModels(AbortSignal.timeout(CHECK_TIMEOUT_MS));
+				const listedModels = await client.listModels(AbortSignal.timeout(REQUEST_TIMEOUT_MS));
 				const models = listedModels.filter((model) => model.length <= MAX_MODEL_NAME_LENGTH);
 				return { status: models.length > 0 ? "ready" : "noModel", models };
 			} catch (error) {
@@ -49,6 +49,9 @@ export async function openRunnerConnection(
 			}
 		},
 		streamReply: addModelPreload(client, loadAbortController.signal, database.getNowMs),
-		close: () => loadAbortController.abort(),
+		async close() {
+			loadAbortController.abort();
+			await client.unloadModel?.(AbortSignal.timeout(REQUEST_TIMEOUT_MS));
+		},
 	};
 }

@@ -80,7 +80,10 @@ export function startRunnerService(database: Database, fetch: RunnerEndpoint["fe
 	function changeEndpoint(changes: RunnerChanges): Promise<void> {
 		return enqueueChange(async () => {
 			await saveRunnerChanges(database, changes);
-			(await connection).close();
+			const { runner, baseUrl } = getRunnerConfig(database.store);
+			const hasSameAddress = runner === state.getValue().runner && baseUrl === state.getValue().baseUrl;
+			if (hasSameAddress && changes.token === undefined) return;
+			void (await connection).close();
 			connection = openRunnerConnection(database, fetch);
 			health = UNKNOWN_HEALTH;
 			publishIfChanged(state, getState());
@@ -126,7 +129,7 @@ export function startRunnerService(database: Database, fetch: RunnerEndpoint["fe
 		async close() {
 			isClosed = true;
 			clearTimeout(pollTimer);
-			(await connection).close();
+			await (await connection).close();
 		},
 	};
 }
