@@ -5,10 +5,10 @@ import path from "node:path";
 import { exportData } from "@amble/core/conversations/export-data";
 import { importData } from "@amble/core/conversations/import-data";
 import { createLevelStorage } from "../../apps/desktop/src/services/level-storage";
+import { closeAfterTest } from "../support/close-after-test";
 import { createTestStorageServices, openTestDatabase } from "../support/test-database";
 import { readMessages, storeTestConversation } from "../support/test-rows";
 import { ignoreProgress } from "../support/test-transfer";
-import { closeAfterTest } from "./support/close-after-test";
 
 const TEST_TIMEOUT_MS = 600_000;
 

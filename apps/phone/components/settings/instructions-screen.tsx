@@ -10,6 +10,7 @@ import { type ReactElement, useState } from "react";
 import { Keyboard, StyleSheet } from "react-native";
 import { useClient } from "../../hooks/use-client";
 import { useSetting } from "../../hooks/use-store";
+import { SPACING } from "../../theme/tokens";
 import { Button } from "../ui/button";
 import { Screen } from "../ui/screen";
 import { Text } from "../ui/text";
@@ -69,5 +70,5 @@ export function InstructionsScreen(): ReactElement {
 const styles = StyleSheet.create({
 	introduction: { paddingHorizontal: 6 },
 	// A long text scrolls inside the field, which keeps the error in view.
-	input: { maxHeight: 210 },
+	input: { minHeight: 138, maxHeight: 184, marginVertical: SPACING.md, paddingVertical: 0 },
 });

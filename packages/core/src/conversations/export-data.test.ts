@@ -8,12 +8,13 @@ import {
 	importContent,
 	readAllMessageTexts,
 } from "../../../../test/support/test-transfer";
+import type { Database } from "../store/database";
 import { deleteConversation, renameConversation } from "./actions";
 import { exportData } from "./export-data";
 import { describeExportResult } from "./transfer-descriptions";
 
-let services;
-let database;
+let services: ReturnType<typeof createTestStorageServices>;
+let database: Database;
 
 beforeEach(async () => {
 	services = { ...createTestStorageServices(), getNowMs: () => Date.parse("2026-03-20T12:00") };

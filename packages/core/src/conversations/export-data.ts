@@ -28,9 +28,8 @@ interface ExportBatch {
 	messageBytes: Uint8Array;
 }
 
-/** Escapes U+FEFF, which the import's decoder would remove as a byte order mark. */
-function encodeJson(json: string): Uint8Array {
-	return new TextEncoder().encode(json.replaceAll("\ufeff", "\\ufeff"));
+function encodeText(text: string): Uint8Array {
+	return new TextEncoder().encode(text);
 }
 
 /** Adds what it reads to `counts`. */
@@ -59,7 +58,7 @@ async function* readBatches(
 			const lines = messages
 				.slice(batchIndex * BATCH_MESSAGE_COUNT, (batchIndex + 1) * BATCH_MESSAGE_COUNT)
 				.map((message) => JSON.stringify(message));
-			yield { conversationJson, messageBytes: encodeJson(lines.join(",\n")) };
+			yield { conversationJson, messageBytes: encodeText(lines.join(",\n")) };
 			onProgress((index + (batchIndex + 1) / batchCount) / conversationIds.length);
 			await yieldToEventLoop();
 		}
@@ -83,13 +82,13 @@ export async function exportData(
 
 	async function* generateFileChunks(): AsyncGenerator<Uint8Array> {
 		const headerWithoutClosingBrace = JSON.stringify(createExportHeader(database)).slice(0, -1);
-		yield encodeJson(`${headerWithoutClosingBrace},\n"messages":[`);
+		yield encodeText(`${headerWithoutClosingBrace},\n"messages":[`);
 		const conversationLines = new Set<string>();
 		let separator = "\n";
 		let byteCount = 0;
 		while (batch && byteCount < maxFileBytes) {
 			if (batch.messageBytes.length > 0) {
-				yield encodeJson(separator);
+				yield encodeText(separator);
 				yield batch.messageBytes;
 				separator = ",\n";
 			}
@@ -97,7 +96,7 @@ export async function exportData(
 			byteCount += batch.messageBytes.length + batch.conversationJson.length;
 			batch = (await batches.next()).value;
 		}
-		yield encodeJson(`\n],\n"conversations":[\n${[...conversationLines].join(",\n")}\n]}\n`);
+		yield encodeText(`\n],\n"conversations":[\n${[...conversationLines].join(",\n")}\n]}\n`);
 	}
 
 	try {

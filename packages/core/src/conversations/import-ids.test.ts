@@ -1,13 +1,14 @@
 import { openTestDatabase } from "../../../../test/support/test-database";
 import { createTestMessage, readMessages, storeTestConversation } from "../../../../test/support/test-rows";
 import { exportToText, importContent, readAllMessageTexts } from "../../../../test/support/test-transfer";
+import type { Database } from "../store/database";
 import { deleteConversation, deleteMessage, listConversationIds, renameConversation } from "./actions";
 
 const TEXTS = ["Where to?", "Alfama", "And then?", "Lunch"];
 
-let database;
-let conversationId;
-let exportText;
+let database: Database;
+let conversationId: string;
+let exportText: string;
 
 beforeEach(async () => {
 	database = await openTestDatabase();

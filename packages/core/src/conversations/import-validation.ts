@@ -1,11 +1,29 @@
 import { z } from "zod";
-import { type Conversation, conversationSchema, type Message, messageSchema } from "../store/entities";
+import {
+	type Conversation,
+	conversationSchema,
+	type Message,
+	messageSchema,
+	timestampSchema,
+} from "../store/entities";
 import type { Settings } from "../store/schema";
 import { createEventLoopYielder } from "../utilities/time-slicing";
 import { EXPORT_FORMAT, EXPORT_VERSION, portableSettingsSchema } from "./export-format";
 import type { ProgressListener } from "./files";
 import { ImportError } from "./import-error";
 
+/** Accepts any RFC 3339 time, because some JSON tools rewrite the offset or the precision. */
+const importedTimestampSchema = z
+	.string()
+	.transform((text) => text.replace(" ", "T"))
+	.pipe(z.iso.datetime({ offset: true }))
+	.transform((text) => new Date(text).toISOString())
+	.pipe(timestampSchema);
+const importedMessageSchema = messageSchema.safeExtend({ createdAt: importedTimestampSchema });
+const importedConversationSchema = conversationSchema.safeExtend({
+	createdAt: importedTimestampSchema,
+	updatedAt: importedTimestampSchema,
+});
 const markerSchema = z.object({ format: z.literal(EXPORT_FORMAT) });
 const versionSchema = z.object({ version: z.int().positive() });
 const documentSchema = portableSettingsSchema.extend({
@@ -46,7 +64,7 @@ export async function validateImportDocument(
 	for (const [index, value] of conversations.entries()) {
 		// `lastProviderId` derives from the messages, and is empty in the stored row.
 		const conversation = {
-			...parseValue(conversationSchema, value, ["conversations", index]),
+			...parseValue(importedConversationSchema, value, ["conversations", index]),
 			lastProviderId: "",
 		};
 		conversationsById.set(conversation.id, { conversation, messages: [] });
@@ -55,7 +73,7 @@ export async function validateImportDocument(
 
 	const messageIds = new Set<string>();
 	for (const [index, value] of messages.entries()) {
-		const message = parseValue(messageSchema, value, ["messages", index]);
+		const message = parseValue(importedMessageSchema, value, ["messages", index]);
 		const parent = conversationsById.get(message.conversationId);
 		if (!parent) throw new ImportError("invalid_value", `messages[${index}].conversationId`);
 		if (messageIds.has(message.id)) throw new ImportError("invalid_value", `messages[${index}].id`);

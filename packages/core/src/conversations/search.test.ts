@@ -1,9 +1,10 @@
 import { openTestDatabase } from "../../../../test/support/test-database";
 import { readMessages, storeTestConversation } from "../../../../test/support/test-rows";
+import type { Database } from "../store/database";
 import { deleteConversation, renameConversation } from "./actions";
 import { searchConversations } from "./search";
 
-let database;
+let database: Database;
 
 beforeEach(async () => {
 	database = await openTestDatabase();
