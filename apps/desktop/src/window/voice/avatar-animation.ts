@@ -25,6 +25,8 @@ export interface AvatarModelGlobal {
 }
 
 const FRAME_INTERVAL_MS = 16;
+/** A paused view may stay open for hours, so its avatar holds still after this time. */
+const PAUSED_ANIMATION_DURATION_MS = 15_000;
 
 export function loadAvatarModel(avatarModel: AvatarModelGlobal): void {
 	avatarModel.bounds = AVATAR_BOUNDS;
@@ -52,10 +54,13 @@ export function startAvatarAnimation(
 ): () => void {
 	let motion = createAvatarMotion("idle");
 	let previousFrameAtMs = performance.now();
+	let lastActiveAtMs = previousFrameAtMs;
 
 	function drawFrame(): void {
 		const nowMs = performance.now();
 		const pose = session.state.getValue().status;
+		if (pose !== "paused") lastActiveAtMs = nowMs;
+		if (nowMs - lastActiveAtMs > PAUSED_ANIMATION_DURATION_MS) return;
 		const input = { pose, mouthAmplitude: session.mouthAmplitude.getValue(), isMotionReduced: false };
 		motion = advanceAvatarMotion(motion, input, nowMs - previousFrameAtMs);
 		previousFrameAtMs = nowMs;
