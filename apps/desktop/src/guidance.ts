@@ -1,6 +1,6 @@
 import { RUNNER_NAMES, type RunnerKind } from "@amble/core/providers/provider-ids";
 import type { ServerFailure, ServerSettings } from "./host/server-state";
-import type { RunnerState } from "./runners/runner-state";
+import { findListedModel, type RunnerState } from "./runners/runner-state";
 
 /** What the user should do, in the words that the window and the terminal share. */
 export interface Guidance {
@@ -37,8 +37,9 @@ const NO_MODEL_GUIDANCE: Record<RunnerKind, Guidance> = {
 	},
 };
 
-/** Returns undefined while the runner is ready or being checked. */
-export function getRunnerGuidance({ runner, status }: RunnerState): Guidance | undefined {
+/** Returns undefined while the runner can answer or is being checked. */
+export function getRunnerGuidance(state: RunnerState): Guidance | undefined {
+	const { runner, status, models, defaultModel } = state;
 	switch (status) {
 		case "unavailable":
 			return { ...STARTUP_GUIDANCE[runner], footnote: "Amble reconnects as soon as it is up." };
@@ -52,7 +53,13 @@ export function getRunnerGuidance({ runner, status }: RunnerState): Guidance | u
 						? "In LM Studio, go to Developer, Server Settings, Manage Tokens. Create a token and enter it under Host."
 						: "The server at this URL refused the request. Enter its access token under Host.",
 			};
-		default:
+		case "ready":
+			if (findListedModel(state, defaultModel)) return undefined;
+			return {
+				title: `${RUNNER_NAMES[runner]} doesn’t have the default model`,
+				detail: `${defaultModel} isn’t one of its chat models. Choose another, such as ${models[0]}.`,
+			};
+		case "checking":
 			return undefined;
 	}
 }

@@ -24,10 +24,9 @@ function formatGuidance({ title, detail, command, footnote }: Guidance): string[
 
 function formatRunnerState(state: RunnerState): string[] {
 	const { runner, status, baseUrl, defaultModel } = state;
-	if (status === "ready")
-		return [`${RUNNER_NAMES[runner]} is ready at ${baseUrl}, with the model ${defaultModel}.`];
+	if (status === "checking") return [];
 	const guidance = getRunnerGuidance(state);
-	if (!guidance) return [];
+	if (!guidance) return [`${RUNNER_NAMES[runner]} is ready at ${baseUrl}, with the model ${defaultModel}.`];
 	const footnote =
 		status === "unauthorized" ? "Without a window, set AMBLE_RUNNER_TOKEN." : guidance.footnote;
 	return formatGuidance({ ...guidance, footnote });

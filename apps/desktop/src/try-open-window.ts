@@ -10,7 +10,9 @@ export function hasDisplay(): boolean {
 
 function describeWindowError(error: unknown): string {
 	const [firstLine = ""] = (error instanceof Error ? error.message : String(error)).split("\n");
-	return firstLine.includes("native binding") ? "Slint or its system libraries are missing" : firstLine;
+	if (firstLine.includes("native binding")) return "Slint or its system libraries are missing";
+	// Slint puts a location in its Rust source before the reason.
+	return firstLine.replace(/^.*\.rs:\d+: /, "");
 }
 
 /** Returns undefined, after printing the reason in one line, if this computer cannot show the window. */

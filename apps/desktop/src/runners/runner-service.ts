@@ -13,7 +13,7 @@ import {
 	saveRunnerChanges,
 } from "./runner-config";
 import { openRunnerConnection, type RunnerHealth } from "./runner-connection";
-import type { RunnerState } from "./runner-state";
+import { findListedModel, type RunnerState } from "./runner-state";
 import { normalizeRunnerUrl } from "./runner-url";
 
 const READY_POLL_INTERVAL_MS = 10_000;
@@ -44,12 +44,6 @@ export interface RunnerService {
 	resolveModel(model: string): Promise<string>;
 	streamReply: RunnerClient["streamReply"];
 	close(): Promise<void>;
-}
-
-/** Only a listed model is ever requested, because Ollama forwards some other names to its cloud. */
-function findListedModel({ models, defaultModel }: RunnerState, model: string): string | undefined {
-	const name = (model || defaultModel).toLowerCase();
-	return models.find((listedModel) => [name, `${name}:latest`].includes(listedModel.toLowerCase()));
 }
 
 export function startRunnerService(database: Database, fetch: RunnerEndpoint["fetch"]): RunnerService {

@@ -12,3 +12,9 @@ export interface RunnerState {
 	/** The user's choice, or else the first of `models`. Empty if there is neither. */
 	defaultModel: string;
 }
+
+/** Only a listed model is ever requested, because Ollama forwards some other names to its cloud. */
+export function findListedModel({ models, defaultModel }: RunnerState, model: string): string | undefined {
+	const name = (model || defaultModel).toLowerCase();
+	return models.find((listedModel) => [name, `${name}:latest`].includes(listedModel.toLowerCase()));
+}
