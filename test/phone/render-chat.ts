@@ -1,7 +1,6 @@
 import { act, fireEvent, screen, userEvent } from "@testing-library/react-native";
 import { CHAT_URL, storeTestChat, type TestChatMessage } from "../support/test-chat";
 import { renderPhoneApp } from "./render-phone-app";
-import "./view-layout";
 
 /** Opens a conversation that holds `messages`, with the on-device model as the provider. */
 export async function renderChat(

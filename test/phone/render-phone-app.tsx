@@ -3,14 +3,12 @@ import { act, cleanup, render } from "@testing-library/react-native";
 import { ExpoRoot, usePathname } from "expo-router";
 import { getMockContext } from "expo-router/testing-library";
 import type { PropsWithChildren } from "react";
-import { ScrollView } from "react-native";
+import { ScrollView, View } from "react-native";
 import { type ClientLifecycle, createClientLifecycle } from "../../apps/phone/client-lifecycle";
 import { ClientLifecycleContext } from "../../apps/phone/hooks/use-client-lifecycle";
 import { ServicesContext } from "../../apps/phone/hooks/use-services";
 import { openTestDatabase } from "../support/test-database";
 import { createTestPhone, type TestPhoneOptions } from "./test-phone";
-
-const SCROLL_VIEW_LAYOUT = { x: 0, y: 0, width: 390, height: 2_000 };
 
 interface RenderOptions extends TestPhoneOptions {
 	initialUrl?: string;
@@ -22,10 +20,22 @@ interface RenderOptions extends TestPhoneOptions {
 
 let runningLifecycle: ClientLifecycle | undefined;
 
-// Jest computes no layout, and a virtualized list renders no rows until it has one.
-ScrollView.prototype.componentDidMount = function emitLayout() {
-	this.props.onLayout?.({ nativeEvent: { layout: SCROLL_VIEW_LAYOUT } });
-};
+/** Jest computes no layout, and a virtualized list works only once it and its rows have a size. */
+function emitLayoutOnMount(componentClass, height: number) {
+	componentClass.prototype.componentDidMount = function emitLayout() {
+		this.props.onLayout?.({ nativeEvent: { layout: { x: 0, y: 0, width: 390, height } } });
+	};
+}
+
+emitLayoutOnMount(ScrollView, 2_000);
+emitLayoutOnMount(View, 100);
+
+/** Omits `+native-intent`, which would replace `initialUrl` with "/". */
+function createRouteContext() {
+	const context = getMockContext("./apps/phone/app");
+	const routeKeys = context.keys().filter((key) => key !== "./+native-intent.tsx");
+	return Object.assign(context, { keys: () => routeKeys });
+}
 
 async function closePhoneApp() {
 	cleanup();
@@ -63,7 +73,7 @@ export async function renderPhoneApp(options: RenderOptions = {}) {
 		runningLifecycle = lifecycle;
 		// Sockets, timers and storage update the screens at any time, so no act() scope can enclose them.
 		globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-		render(<ExpoRoot context={getMockContext("./apps/phone/app")} location={url} wrapper={Providers} />);
+		render(<ExpoRoot context={createRouteContext()} location={url} wrapper={Providers} />);
 		await act(lifecycle.openClient);
 	}
 
