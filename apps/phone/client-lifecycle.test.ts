@@ -1,3 +1,4 @@
+import { setImmediate } from "node:timers/promises";
 import { createTestPhone } from "../../test/phone/test-phone";
 import { storeTestConversation } from "../../test/support/test-rows";
 import { type ClientLifecycle, createClientLifecycle } from "./client-lifecycle";
@@ -36,6 +37,18 @@ it("ends closed when it is closed while it opens", async () => {
 	await Promise.all([lifecycle.openClient(), lifecycle.closeClient()]);
 
 	expect(lifecycle.state.getValue()).toEqual({ status: "closed" });
+});
+
+it("reads the last write of a previous lifecycle that is still closing", async () => {
+	const { setItem } = services.keyValueStorage;
+	services.keyValueStorage.setItem = (key, value) => setImmediate().then(() => setItem(key, value));
+	void storeTestConversation(getDatabase(), ["Written while closing"]);
+	void lifecycle.closeClient();
+
+	lifecycle = createClientLifecycle(services);
+	await lifecycle.openClient();
+
+	expect(countConversations()).toBe(2);
 });
 
 it("opens an empty database after erasing", async () => {

@@ -18,9 +18,11 @@ export interface ClientLifecycle {
 	eraseAllData(): Promise<void>;
 }
 
+/** Shared by all lifecycles: when Android recreates the activity, the previous client may still be closing. */
+const enqueueTask = createTaskQueue();
+
 export function createClientLifecycle(services: PhoneServices): ClientLifecycle {
 	const state = createObservable<ClientState>({ status: "closed" });
-	const enqueueTask = createTaskQueue();
 
 	async function openClient(): Promise<void> {
 		if (state.getValue().status === "open") return;
