@@ -16,9 +16,10 @@ import { type Environment, hasExited, runProgram, startProcess, stopProcess } fr
 import { startVirtualDesktop, type VirtualDesktop } from "./support/virtual-desktop";
 import { createWindowDriver, type WindowDriver } from "./support/window-driver";
 
-const MAIN_PATH = path.join(__dirname, "../../../apps/desktop/src/main.ts");
+const APP_DIRECTORY = path.join(__dirname, "../../../apps/desktop");
 
 interface LaunchOptions {
+	/** A TypeScript entry to run in place of the built app. */
 	entryPath?: string;
 	environment?: Environment;
 	/** Any other line on the app's standard error fails the test. */
@@ -42,13 +43,21 @@ export interface Desktop extends WindowDriver {
 
 export const test = baseTest.extend<
 	{ runner: FakeRunner; phone: PhoneClient; desktop: Desktop },
-	{ virtualDesktop: VirtualDesktop }
+	{ virtualDesktop: VirtualDesktop; bundlePath: string }
 >({
 	virtualDesktop: [
 		async ({}, use) => {
 			const virtualDesktop = await startVirtualDesktop();
 			await use(virtualDesktop);
 			await virtualDesktop.close();
+		},
+		{ scope: "worker" },
+	],
+
+	bundlePath: [
+		async ({}, use) => {
+			await runProgram(process.execPath, [path.join(APP_DIRECTORY, "build.mjs")], process.env);
+			await use(path.join(APP_DIRECTORY, "dist/main.js"));
 		},
 		{ scope: "worker" },
 	],
@@ -65,7 +74,7 @@ export const test = baseTest.extend<
 		await phone.close();
 	},
 
-	async desktop({ virtualDesktop, runner }, use, testInfo) {
+	async desktop({ virtualDesktop, bundlePath, runner }, use, testInfo) {
 		const driver = createWindowDriver(virtualDesktop);
 		const workDirectory = await mkdtemp(path.join(tmpdir(), "amble-"));
 		const dataDirectory = path.join(workDirectory, "data");
@@ -91,8 +100,9 @@ export const test = baseTest.extend<
 				const database = await openTestDatabase(services);
 				return action(database, services).finally(() => database.close().then(services.closeStorage));
 			},
-			async launch({ entryPath = MAIN_PATH, environment, ignoredErrorLine } = {}) {
-				const child = startProcess(process.execPath, ["--import", "tsx", entryPath, ...flags], {
+			async launch({ entryPath, environment, ignoredErrorLine } = {}) {
+				const entry = entryPath ? ["--import", "tsx", entryPath] : [bundlePath];
+				const child = startProcess(process.execPath, [...entry, ...flags], {
 					...virtualDesktop.environment,
 					...environment,
 				});

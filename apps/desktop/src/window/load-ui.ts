@@ -22,7 +22,7 @@ function getPackageDirectory(packageName: string): string {
 
 /** Compiles the .slint files. This needs no display. */
 export function loadUi(): UiModule {
-	return loadFile(path.join(__dirname, "../../ui/app.slint"), {
+	return loadFile(path.join(getPackageDirectory("@amble/desktop"), "ui/app.slint"), {
 		style: "fluent",
 		libraryPaths: {
 			inter: getPackageDirectory("@expo-google-fonts/inter"),

@@ -1,5 +1,5 @@
 import { storeTestConversation } from "../../../support/test-rows";
-import type { Desktop } from "../fixtures";
+import { type Desktop, expect } from "../fixtures";
 
 /** `texts` are alternating questions and replies. Resolves with the conversation's id. */
 export async function launchWithConversation(desktop: Desktop, texts: string[]) {
@@ -36,5 +36,8 @@ export async function chooseFile(desktop: Desktop, dialogTitle: string, filePath
 	await desktop.activateWindow(dialogTitle);
 	await desktop.pressKeys("ctrl+l", "ctrl+a");
 	await desktop.typeText(filePath);
-	await desktop.pressKeys("Return");
+	// The OK button is disabled until the dialog has checked the path.
+	await expect
+		.poll(() => desktop.pressKeys("alt+o").then(() => desktop.isWindowVisible(dialogTitle)))
+		.toBe(false);
 }

@@ -28,8 +28,8 @@ export function createWindowDriver({ environment, accessibility }: VirtualDeskto
 	const listLabels = async () =>
 		(await accessibility.listElements()).map(({ label }) => label).filter(Boolean);
 	const matchLabel = (label: Label) => (typeof label === "string" ? label : expect.stringMatching(label));
-	const isWindowVisible = () =>
-		runXdotool("search", "--onlyvisible", "--name", "^Amble$").then(Boolean, () => false);
+	const isWindowVisible = (title = "Amble") =>
+		runXdotool("search", "--onlyvisible", "--name", `^${title}$`).then(Boolean, () => false);
 	const pressKeys = (...keys: string[]) => runXdotool("key", ...keys);
 	const typeText = (text: string) => runXdotool("type", "--delay", 2, "--", text);
 
