@@ -12,7 +12,7 @@ test("an utterance stays open while the voice lasts, and is sent after the silen
 	runner.configure({ pauseAfterTokenCount: 0 });
 	const question =
 		"What should I see on Sunday morning in Lisbon if it rains for the whole day and I am on foot";
-	await voice.launch();
+	await voice.launch({ settings: { silenceTimeoutMs: 3_000 } });
 	await voice.startWalk();
 
 	await voice.sayPhrase(question);

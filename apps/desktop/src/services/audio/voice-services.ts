@@ -13,7 +13,8 @@ export interface VoiceServices {
 	audio: WalkAudio;
 }
 
-const RECOGNITION_ENTRY_PATH = path.join(__dirname, "recognition/recognition-main.ts");
+/** Has no extension, because it is `.ts` in the source tree and `.js` in the bundle. */
+const RECOGNITION_ENTRY_PATH = path.join(__dirname, "recognition/recognition-main");
 const CUE_FREQUENCIES_HZ: Record<AudioCue, number[]> = { listening: [660, 880], paused: [660, 440] };
 
 /** Loads no audio library and starts no process: each service does that on its first use. */

@@ -1,4 +1,5 @@
 import { fork } from "node:child_process";
+import { clearTimeout, setTimeout } from "node:timers";
 import { createEmitter, type Unsubscribe } from "@amble/core/utilities/emitter";
 import type { RecognitionFailure } from "@amble/core/voice/speech-recognizer";
 import type { RecognitionMessage, RecognitionRequest } from "./recognition-protocol";

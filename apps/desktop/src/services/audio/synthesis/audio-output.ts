@@ -1,3 +1,4 @@
+import { clearTimeout, setTimeout } from "node:timers";
 import { convertDecibelsToLevel, type DecibelRange, measureDecibels } from "../audio-level";
 
 interface PlaybackProgress {
