@@ -27,13 +27,13 @@ export interface FakeRunnerSettings {
 	chatFailure?: { statusCode: number; body: object };
 }
 
-export interface RecordedLoad {
+interface RecordedLoad {
 	model: string;
 	contextTokenCount: number | undefined;
 	isAborted: boolean;
 }
 
-export interface RecordedChat extends RecordedLoad {
+interface RecordedChat extends RecordedLoad {
 	context: ChatContext;
 	/** 1 for a prefill. */
 	maxTokenCount: number | undefined;

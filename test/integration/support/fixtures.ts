@@ -60,7 +60,7 @@ export function waitForConnectionStatus(phone: PhoneClient, expectedStatus: stri
 	return waitUntil(() => phone.hostConnection.state.getValue().status === expectedStatus);
 }
 
-export async function findMessage({ database }: ChatDevice, messageId: string) {
+async function findMessage({ database }: ChatDevice, messageId: string) {
 	return (await readMessages(database, CONVERSATION_ID)).find(({ id }) => id === messageId);
 }
 
