@@ -103,7 +103,7 @@ export function OnDeviceScreen(): ReactElement {
 		<Screen title={name} footer={renderAction()}>
 			<ProviderHero
 				providerId="onDevice"
-				title="Works with no connection"
+				title="Works offline"
 				detail="On phones that have one, the system’s own model answers, even on a plane."
 			/>
 			<ListSection footer={isSelectable ? LIMITS_NOTE : undefined}>

@@ -1,8 +1,8 @@
 import type { ProviderId } from "@amble/core/providers/provider-ids";
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { createThemedStyles } from "../../theme/themed-styles";
-import { SPACING } from "../../theme/tokens";
+import { SHORT_WINDOW_HEIGHT, SPACING } from "../../theme/tokens";
 import { Text } from "../ui/text";
 import { Tile } from "../ui/tile";
 import { ProviderIcon } from "./provider-icon";
@@ -16,12 +16,15 @@ interface ProviderHeroProps {
 /** The icon and introduction at the top of a provider's screen. */
 export function ProviderHero({ providerId, title, detail }: ProviderHeroProps): ReactElement {
 	const styles = useStyles();
+	const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
 
 	return (
 		<View style={styles.hero}>
-			<Tile style={styles.tile}>
-				<ProviderIcon providerId={providerId} size={36} color="onPrimary" />
-			</Tile>
+			{!isShortWindow && (
+				<Tile style={styles.tile}>
+					<ProviderIcon providerId={providerId} size={36} color="onPrimary" />
+				</Tile>
+			)}
 			<Text role="heading" variant="title" isCentered>
 				{title}
 			</Text>

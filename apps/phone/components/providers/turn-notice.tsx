@@ -2,6 +2,7 @@ import type { ChatErrorCode } from "@amble/core/chat/chat-error";
 import { describeChatError } from "@amble/core/chat/error-descriptions";
 import WifiOff from "lucide-react-native/icons/wifi-off";
 import type { ReactElement } from "react";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSendBlocker } from "../../hooks/use-provider-status";
 import { Button } from "../ui/button";
 import { Notice } from "../ui/notice";
@@ -22,6 +23,8 @@ export function TurnNotice({
 	onDismiss,
 }: TurnNoticeProps): ReactElement | null {
 	const blocker = useSendBlocker();
+	// Above the keyboard of a small phone, only the title fits beside the composer.
+	const isCompact = useKeyboardState((keyboard) => keyboard.isVisible);
 
 	if (refusalCode && !BLOCKER_CODES.includes(refusalCode)) {
 		return (
@@ -31,9 +34,10 @@ export function TurnNotice({
 		);
 	}
 	if (!blocker || blocker === "no_provider") return null;
+	const { title, detail } = describeChatError(blocker);
 	return (
-		<Notice tone="warning" icon={WifiOff} {...describeChatError(blocker)}>
-			{blocker === "offline_switch_required" && (
+		<Notice tone="warning" icon={WifiOff} title={title} detail={isCompact ? undefined : detail}>
+			{blocker === "offline_switch_required" && !isCompact && (
 				<Button label="Switch provider" size="small" onPress={() => onSwitchProvider()} />
 			)}
 		</Notice>
