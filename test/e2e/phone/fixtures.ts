@@ -45,8 +45,6 @@ async function createStorage({ isFirstLaunch, desktop, prepareDatabase }: Launch
 	return storage;
 }
 
-export { expect } from "@playwright/test";
-
 export const test = baseTest.extend<PhoneFixtures, { previewUrl: string }>({
 	// A fixture and not `webServer`, so that the desktop project starts no Metro. PREVIEW_URL names a running one.
 	previewUrl: [

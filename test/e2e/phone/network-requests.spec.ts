@@ -32,6 +32,8 @@ async function visitScreens(page: Page, rowNames: RegExp[]) {
 
 async function visitPairingAndProviders(page: Page) {
 	await getButton(page, /^Pair your desktop/).click();
+	await page.getByRole("radio", { name: "Enter manually" }).click();
+	await page.getByRole("radio", { name: "Scan code" }).click();
 	await getButton(page, "Scan the demo desktop").click();
 	await page.waitForURL(/providers/);
 	await visitScreens(page, [
@@ -68,6 +70,11 @@ async function visitSettings(page: Page) {
 	await visitScreens(page, [/^Voice/, /^Instructions/, /^Appearance/, /^Privacy/, /^About/]);
 }
 
+async function visitNotFoundScreen(page: Page) {
+	await page.goto("/missing");
+	await page.getByRole("button").waitFor();
+}
+
 test("a run through every screen contacts only the chosen provider", async ({
 	page,
 	launchApp,
@@ -84,6 +91,7 @@ test("a run through every screen contacts only the chosen provider", async ({
 	await visitPairingAndProviders(page);
 	await visitChatAndWalk(page);
 	await visitSettings(page);
+	await visitNotFoundScreen(page);
 
 	// Metro serves the app itself, and the control server stands in for the camera.
 	expect(origins).toEqual(new Set([previewUrl, desktop.controlServerUrl, `ws://127.0.0.1:${desktop.port}`]));
