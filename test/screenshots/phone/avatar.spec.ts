@@ -9,7 +9,7 @@ function recordTransition(page: Page, statusLabel: string) {
 		.getByTestId("avatar")
 		.last()
 		.evaluate(async (avatar, label) => {
-			while (!document.body.innerText.includes(label)) await new Promise(requestAnimationFrame);
+			while (!document.body.textContent.includes(label)) await new Promise(requestAnimationFrame);
 			let markup = "";
 			for (let frameIndex = 0; frameIndex < 6; frameIndex += 1) {
 				markup += avatar.outerHTML;

@@ -1,5 +1,4 @@
 import { fork } from "node:child_process";
-import { clearTimeout, setTimeout } from "node:timers";
 import { createEmitter, type Unsubscribe } from "@amble/core/utilities/emitter";
 import type { RecognitionFailure } from "@amble/core/voice/speech-recognizer";
 import type { RecognitionMessage, RecognitionRequest } from "./recognition-protocol";
@@ -56,7 +55,7 @@ export function startRecognitionProcess(entryPath: string, modelDirectory: strin
 			return () => {
 				unsubscribe();
 				const wasLast = subscriptions.delete(unsubscribe) && subscriptions.size === 0;
-				if (wasLast) idleTimer = setTimeout(terminate, IDLE_TIMEOUT_MS).unref();
+				if (wasLast && !child.killed) idleTimer = setTimeout(terminate, IDLE_TIMEOUT_MS);
 			};
 		},
 	};

@@ -1,4 +1,3 @@
-import { clearTimeout, setTimeout } from "node:timers";
 import { convertDecibelsToLevel, type DecibelRange, measureDecibels } from "../audio-level";
 
 interface PlaybackProgress {
@@ -109,7 +108,7 @@ export function createAudioOutput(): AudioOutput {
 			throw error;
 		} finally {
 			activeSoundCount -= 1;
-			if (activeSoundCount === 0) idleTimer = setTimeout(closeContext, IDLE_TIMEOUT_MS).unref();
+			if (activeSoundCount === 0) idleTimer = setTimeout(closeContext, IDLE_TIMEOUT_MS);
 		}
 	}
 
