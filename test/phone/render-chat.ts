@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { act, fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { CHAT_URL, storeTestChat, type TestChatMessage } from "../support/test-chat";
 import { renderPhoneApp } from "./render-phone-app";
 
@@ -16,8 +16,15 @@ export async function renderChat(
 	return phone;
 }
 
+function isPressBlocked(element) {
+	return element !== null && (element.props.pointerEvents === "none" || isPressBlocked(element.parent));
+}
+
 export async function pressButton(name: string | RegExp) {
-	await userEvent.press(await screen.findByRole("button", { name }));
+	const button = await screen.findByRole("button", { name });
+	// A virtualized list ignores presses until its initial scroll has ended.
+	await waitFor(() => expect(isPressBlocked(button)).toBe(false));
+	await userEvent.press(button);
 }
 
 export async function selectMenuItem(name: string) {

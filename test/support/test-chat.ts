@@ -6,6 +6,14 @@ import { createTestConversation, createTestMessages } from "./test-rows";
 export const CHAT_ID = "c4a70000-0000-4000-8000-000000000001";
 export const CHAT_URL = `/chat/${CHAT_ID}`;
 
+/** The long messages fill the first storage page, whose key is `FIRST_PAGE_KEY`. */
+export const TWO_PAGE_MESSAGES = [
+	...Array(4).fill("a".repeat(8_000)),
+	"Where were we?",
+	"On the coast path.",
+];
+export const FIRST_PAGE_KEY = `page/${CHAT_ID}/0`;
+
 /** A text, or the fields that differ from a finished on-device message. Questions and replies alternate. */
 export type TestChatMessage = string | Partial<Message>;
 

@@ -10,6 +10,8 @@ const LIGHT_COLORS = {
 	translucent: "rgba(255, 255, 255, 0.7)",
 	/** A fill that shows on any surface: tracks, handles and inline code. */
 	fill: "rgba(120, 120, 128, 0.16)",
+	/** The colour that a list fades into at the bottom edge. It matches the faint dusk gradient in the dark. */
+	edgeFade: "#FFFFFF",
 	primary: "#18181B",
 	onPrimary: "#FFFFFF",
 	hairline: "rgba(0, 0, 0, 0.1)",
@@ -22,7 +24,7 @@ const LIGHT_COLORS = {
 	errorSurface: "#FDF2F1",
 	highlight: "rgba(255, 164, 94, 0.36)",
 	link: "#0A5FD0",
-	accent: "#C8452B",
+	accent: "#D9622B",
 	onAccent: "#26101C",
 };
 
@@ -40,6 +42,7 @@ const DARK_COLORS: Colors = {
 	sheet: "#111113",
 	translucent: "rgba(12, 8, 28, 0.62)",
 	fill: "rgba(255, 255, 255, 0.14)",
+	edgeFade: "#1C1030",
 	primary: "#F4F4F5",
 	onPrimary: "#18181B",
 	hairline: "rgba(255, 255, 255, 0.1)",

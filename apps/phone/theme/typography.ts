@@ -10,7 +10,9 @@ export const FONT_FAMILIES = {
 } as const;
 
 export const MAX_FONT_SCALE = 2;
-/** The limit for headings, which are large already, and for text in bars that do not scroll. */
+/** A heading is large already. At this limit, it is still larger than body text at `MAX_FONT_SCALE`. */
+export const HEADING_MAX_FONT_SCALE = 1.6;
+/** The limit for badges and for text in bars that do not scroll. */
 export const COMPACT_MAX_FONT_SCALE = 1.4;
 
 export const TYPOGRAPHY = StyleSheet.create({

@@ -1,6 +1,7 @@
-import type { Page } from "@playwright/test";
+import { expect, type Page } from "@playwright/test";
 import { CHAT_URL, createNumberedTexts, storeTestChat } from "../../support/test-chat";
-import { expect, test } from "./fixtures";
+import { getButton, getMessageList, sendMessage } from "./page-actions";
+import { test } from "./strict-test";
 
 const LONG_REPLY = Array.from({ length: 70 }, (_, index) => `Paragraph ${index + 1}.`).join("\n\n");
 
@@ -13,21 +14,18 @@ test.beforeEach(async ({ page, launchApp }) => {
 });
 
 function findMessage(page: Page, messageNumber: number) {
-	return page
-		.getByLabel("Conversation", { exact: true })
-		.getByText(`Message ${messageNumber}`, { exact: true });
+	return getMessageList(page).getByText(`Message ${messageNumber}`, { exact: true });
 }
 
 async function scrollUp(page: Page, distance: number) {
-	await page.getByLabel("Conversation", { exact: true }).hover();
+	await getMessageList(page).hover();
 	await page.mouse.wheel(0, -distance);
-	await page.getByRole("button", { name: "Jump to latest" }).waitFor();
+	await getButton(page, "Jump to latest").waitFor();
 }
 
 async function requestLongReply(page: Page) {
 	await page.evaluate((text) => window.fakeDevice.onDeviceModel.queueReply({ text }), LONG_REPLY);
-	await page.getByRole("textbox", { name: "Message" }).fill("Go on");
-	await page.getByRole("button", { name: "Send" }).click();
+	await sendMessage(page, "Go on");
 	await page.getByText("Paragraph 1.").waitFor();
 }
 
@@ -42,7 +40,7 @@ test("the position holds after scrolling up during a stream", async ({ page }) =
 	await scrollUp(page, 300);
 	const expectedBox = await findMessage(page, 298).boundingBox();
 
-	await page.getByRole("button", { name: "Send" }).waitFor();
+	await getButton(page, "Send").waitFor();
 
 	expect(await findMessage(page, 298).boundingBox()).toEqual(expectedBox);
 });
@@ -50,7 +48,7 @@ test("the position holds after scrolling up during a stream", async ({ page }) =
 test("the jump button returns to the latest message", async ({ page }) => {
 	await scrollUp(page, 1_500);
 
-	await page.getByRole("button", { name: "Jump to latest" }).click();
+	await getButton(page, "Jump to latest").click();
 
 	await expect(findMessage(page, 300)).toBeInViewport();
 });
@@ -71,10 +69,10 @@ test("scrolling to the top loads earlier messages", async ({ page }) => {
 });
 
 test("a search result opens at its message", async ({ page }) => {
-	await page.getByRole("button", { name: "Back" }).click();
+	await getButton(page, "Back").click();
 	await page.getByRole("searchbox").fill("Message 120");
 
-	await page.getByRole("button", { name: /Message 120/ }).click();
+	await getButton(page, /Message 120/).click();
 
 	await expect(findMessage(page, 120)).toBeInViewport();
 });

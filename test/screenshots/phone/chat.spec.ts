@@ -1,9 +1,9 @@
 import {
-	CHAT_ID,
 	CHAT_URL,
-	createNumberedTexts,
+	FIRST_PAGE_KEY,
 	storeTestChat,
 	type TestChatMessage,
+	TWO_PAGE_MESSAGES,
 } from "../../support/test-chat";
 import { test } from "./fixtures";
 
@@ -133,8 +133,8 @@ test("chat: offline with a damaged page", async ({ launchApp, saveScreenshot }) 
 		initialUrl: CHAT_URL,
 		deviceState: { isAirplaneModeOn: true },
 		async prepareDatabase(database, storage) {
-			await storeTestChat(database, createNumberedTexts(60));
-			storage.keyValueStorage.items.set(`page/${CHAT_ID}/1`, "damaged");
+			await storeTestChat(database, TWO_PAGE_MESSAGES);
+			storage.keyValueStorage.items.set(FIRST_PAGE_KEY, "damaged");
 		},
 	});
 	await saveScreenshot("chat-offline-damaged");

@@ -7,7 +7,13 @@ import {
 	sendMessage,
 } from "../../../../test/phone/render-chat";
 import { renderPhoneApp } from "../../../../test/phone/render-phone-app";
-import { CHAT_ID, CHAT_URL, createNumberedTexts, storeTestChat } from "../../../../test/support/test-chat";
+import {
+	CHAT_ID,
+	CHAT_URL,
+	FIRST_PAGE_KEY,
+	storeTestChat,
+	TWO_PAGE_MESSAGES,
+} from "../../../../test/support/test-chat";
 import { readMessageTexts } from "../../../../test/support/test-rows";
 
 describe("a reply", () => {
@@ -138,6 +144,16 @@ describe("the overflow menu", () => {
 		expect(await screen.findByRole("heading", { name: "Greetings" })).toBeOnTheScreen();
 	});
 
+	it("shares the conversation as a Markdown file", async () => {
+		const { services } = await renderChat(["Hello", "Hi."]);
+		const shareSpy = jest.spyOn(services.privacy, "shareFile");
+		await pressButton("More");
+
+		await selectMenuItem("Share as Markdown");
+
+		await waitFor(() => expect(shareSpy).toHaveBeenCalledWith(expect.objectContaining({ name: "Hello.md" })));
+	});
+
 	it("returns to the list after deleting the conversation", async () => {
 		await renderChat(["Hello", "Hi."]);
 		await pressButton("More");
@@ -162,8 +178,8 @@ it("shows a strip while offline", async () => {
 });
 
 it("shows a notice for a damaged page", async () => {
-	const { services, restartApp } = await renderChat(createNumberedTexts(60));
-	services.keyValueStorage.items.set(`page/${CHAT_ID}/1`, "damaged");
+	const { services, restartApp } = await renderChat(TWO_PAGE_MESSAGES);
+	services.keyValueStorage.items.set(FIRST_PAGE_KEY, "damaged");
 
 	await restartApp(CHAT_URL);
 

@@ -2,7 +2,7 @@ import type { TurnOptions } from "@amble/core/chat/chat-service";
 import { describeChatError } from "@amble/core/chat/error-descriptions";
 import { removeMarkdownMarks } from "@amble/core/store/conversation-summary";
 import { type ReactElement, useRef, useState } from "react";
-import { AccessibilityInfo, Keyboard, View } from "react-native";
+import { AccessibilityInfo, Keyboard, ScrollView, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useClient } from "../../hooks/use-client";
 import { useStoreRow } from "../../hooks/use-store";
@@ -78,17 +78,21 @@ export function ChatScreen({ conversationId, initialMessageId }: ChatScreenProps
 			>
 				<ChatHeader conversationId={conversationId} title={summary?.title} onSwitchProvider={openPicker} />
 				<OfflineStrip />
-				<ChatBody
-					key={reloadCount}
-					ref={listRef}
-					conversationId={conversationId}
-					anchorMessageId={reloadCount === 0 ? initialMessageId : undefined}
-					dispatchAction={dispatchAction}
-					onReload={() => setReloadCount(reloadCount + 1)}
-					onSelectPrompt={(prompt) => composerRef.current?.prefillText(prompt)}
-				/>
+				<View style={styles.content}>
+					<ChatBody
+						key={reloadCount}
+						ref={listRef}
+						conversationId={conversationId}
+						anchorMessageId={reloadCount === 0 ? initialMessageId : undefined}
+						dispatchAction={dispatchAction}
+						onReload={() => setReloadCount(reloadCount + 1)}
+						onSelectPrompt={(prompt) => composerRef.current?.prefillText(prompt)}
+					/>
+				</View>
 				<View style={[styles.footer, { paddingBottom }]}>
-					<TurnNotice refusalCode={refusalCode} onSwitchProvider={openPicker} onDismiss={clearRefusal} />
+					<ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
+						<TurnNotice refusalCode={refusalCode} onSwitchProvider={openPicker} onDismiss={clearRefusal} />
+					</ScrollView>
 					<Composer ref={composerRef} conversationId={conversationId} onSubmit={submitMessage} />
 				</View>
 			</KeyboardAvoidingView>
@@ -102,5 +106,6 @@ export function ChatScreen({ conversationId, initialMessageId }: ChatScreenProps
 const useStyles = createThemedStyles(({ colors }) => ({
 	screen: { flex: 1, backgroundColor: colors.background },
 	content: { flex: 1 },
-	footer: { gap: SPACING.sm, paddingHorizontal: SPACING.md, paddingTop: SPACING.sm },
+	// Where the height runs out, the notice shrinks and scrolls, and the composer stays in view.
+	footer: { flexShrink: 1, gap: SPACING.sm, paddingHorizontal: SPACING.md },
 }));

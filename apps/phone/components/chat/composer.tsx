@@ -23,7 +23,11 @@ const BORDER_WIDTH = 1;
 const LINE_HEIGHT = 22;
 const SEND_BUTTON_SIZE = 38;
 /** Leaves part of the list in view above the keyboard. */
-const MAX_INPUT_WINDOW_FRACTION = 0.2;
+const MAX_INPUT_WINDOW_FRACTION = 0.17;
+/** Longer text takes the whole width of the field, with the buttons under it. */
+const MAX_INLINE_TEXT_LENGTH = 40;
+/** In a narrower window, even the placeholder does not fit beside the buttons. */
+const MIN_INLINE_WINDOW_WIDTH = 180;
 
 export interface ComposerHandle {
 	/** Inserts a suggestion before any typed text, in place of an earlier suggestion. */
@@ -41,10 +45,13 @@ interface ComposerProps {
 export function Composer({ ref, conversationId, onSubmit }: ComposerProps): ReactElement {
 	const styles = useStyles();
 	const { chat } = useClient();
-	const maxHeight = useWindowDimensions().height * MAX_INPUT_WINDOW_FRACTION;
+	const { width, height, fontScale } = useWindowDimensions();
+	const maxHeight = height * MAX_INPUT_WINDOW_FRACTION;
 	const inputRef = useRef<NativeTextInput>(null);
 	const { text, isEditing, setText, setEdit, submitText } = useComposerState(conversationId, onSubmit);
 	const isStreaming = useIsStreaming(conversationId);
+	const isStacked =
+		text.length * fontScale > MAX_INLINE_TEXT_LENGTH || width / fontScale < MIN_INLINE_WINDOW_WIDTH;
 	const cancelEditing = (): void => setEdit(undefined);
 
 	useReplyPreparation(conversationId, isStreaming);
@@ -66,14 +73,14 @@ export function Composer({ ref, conversationId, onSubmit }: ComposerProps): Reac
 			{isEditing && <EditBanner onCancel={cancelEditing} />}
 			<CharacterCount text={text} />
 			<View style={styles.row}>
-				<View style={styles.field}>
+				<View style={[styles.field, !isStacked && styles.inlineField]}>
 					<TextInput
 						ref={inputRef}
 						aria-label="Message"
 						placeholder="Message"
 						multiline
 						value={text}
-						style={[styles.input, { maxHeight }]}
+						style={[styles.input, isStacked ? styles.stackedInput : styles.inlineInput, { maxHeight }]}
 						onChangeText={setText}
 					/>
 					<View style={styles.buttons}>
@@ -120,19 +127,16 @@ const useStyles = createThemedStyles(({ colors }) => ({
 	row: { flexDirection: "row", alignItems: "flex-end", gap: SPACING.sm },
 	field: {
 		flex: 1,
-		flexDirection: "row",
 		alignItems: "flex-end",
 		borderRadius: COMPOSER_HEIGHT / 2,
 		borderWidth: BORDER_WIDTH,
 		borderColor: colors.hairline,
 		backgroundColor: colors.card,
 	},
-	input: {
-		flex: 1,
-		paddingStart: 18,
-		paddingVertical: (COMPOSER_HEIGHT - LINE_HEIGHT) / 2 - BORDER_WIDTH,
-		lineHeight: LINE_HEIGHT,
-	},
+	inlineField: { flexDirection: "row" },
+	input: { paddingStart: 18, lineHeight: LINE_HEIGHT },
+	inlineInput: { flex: 1, paddingVertical: (COMPOSER_HEIGHT - LINE_HEIGHT) / 2 - BORDER_WIDTH },
+	stackedInput: { alignSelf: "stretch", marginTop: 14, paddingEnd: 18 },
 	buttons: {
 		height: COMPOSER_HEIGHT - 2 * BORDER_WIDTH,
 		flexDirection: "row",

@@ -4,6 +4,8 @@ import { Text } from "react-native";
 import { enterText, renderChat, sendMessage } from "../../../../test/phone/render-chat";
 import { CHAT_ID, createNumberedTexts } from "../../../../test/support/test-chat";
 
+import { createTestMessage } from "../../../../test/support/test-rows";
+
 afterEach(() => jest.restoreAllMocks());
 
 /** Leaves a reply streaming at `text`. `renderSpy` counts the native text elements that render from then on. */
@@ -18,6 +20,7 @@ async function startStreaming(text: string) {
 		act(async () => setDraft(store, { id, conversationId: CHAT_ID, text: replyText }, "streaming"));
 	await setReplyText(text);
 	return {
+		database: client.database,
 		appendToken: (token) => setReplyText(text + token),
 		renderSpy: jest.spyOn(Text.prototype, "render"),
 	};
@@ -44,6 +47,24 @@ it("renders no message for a keystroke during a stream", async () => {
 	await enterText("Message", "a");
 
 	expect(renderSpy).toHaveBeenCalledTimes(0);
+});
+
+it("renders only the new row for a message that sync delivers during a stream", async () => {
+	const { database, renderSpy } = await startStreaming("The end");
+	const createdAt = "2099-01-01T00:00:00.000Z";
+	const message = createTestMessage({
+		conversationId: CHAT_ID,
+		role: "assistant",
+		providerId: "onDevice",
+		text: "Synced",
+		createdAt,
+	});
+
+	await database.history.mergeRows([message], "desktop");
+	await screen.findByText("Synced");
+
+	// Its text and the name of its model.
+	expect(renderSpy).toHaveBeenCalledTimes(2);
 });
 
 it("loads only the latest 60 of 5,000 messages", async () => {

@@ -36,6 +36,7 @@ export const MessageRow = memo(function MessageRow({
 					messageId={messageId}
 					text={message.text}
 					isEditable={isEditable}
+					isInitiallyExpanded={isHighlighted}
 					dispatchAction={dispatchAction}
 				/>
 			) : (

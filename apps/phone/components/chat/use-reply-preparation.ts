@@ -24,5 +24,7 @@ export function useReplyPreparation(conversationId: string, isStreaming: boolean
 	}, [chat, conversationId, modelToPrepare]);
 
 	// On unmount and not on blur: Walk & Talk opens above the chat and sends its own preparation.
-	useEffect(() => chat.cancelPreparation, [chat]);
+	useEffect(() => {
+		return () => chat.cancelPreparation();
+	}, [chat]);
 }

@@ -3,7 +3,7 @@ import Cloud from "lucide-react-native/icons/cloud";
 import Monitor from "lucide-react-native/icons/monitor";
 import Smartphone from "lucide-react-native/icons/smartphone";
 import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { createThemedStyles } from "../../theme/themed-styles";
 import { GUTTER, RADIUS, SPACING } from "../../theme/tokens";
 import { COMPACT_MAX_FONT_SCALE } from "../../theme/typography";
@@ -31,11 +31,12 @@ export function ConversationCard({
 	...pressableProps
 }: ConversationCardProps): ReactElement {
 	const styles = useStyles();
+	const extraLineCount = useWindowDimensions().fontScale > COMPACT_MAX_FONT_SCALE ? 1 : 0;
 
 	return (
 		<Pressable pressedScale={0.98} style={styles.card} {...pressableProps}>
 			<View style={styles.line}>
-				<Text weight="medium" numberOfLines={1} style={styles.mainText}>
+				<Text weight="medium" numberOfLines={1 + extraLineCount} style={styles.mainText}>
 					{title}
 				</Text>
 				<Text variant="caption" color="mutedText" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
@@ -43,7 +44,12 @@ export function ConversationCard({
 				</Text>
 			</View>
 			<View style={styles.line}>
-				<Text variant="secondary" color="mutedText" numberOfLines={snippetLineCount} style={styles.mainText}>
+				<Text
+					variant="secondary"
+					color="mutedText"
+					numberOfLines={snippetLineCount + extraLineCount}
+					style={styles.mainText}
+				>
 					{snippet}
 				</Text>
 				{providerId !== "" && (

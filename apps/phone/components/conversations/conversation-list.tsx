@@ -1,7 +1,8 @@
 import { getGreeting } from "@amble/core/utilities/time-format";
-import { LegendList } from "@legendapp/list/react-native";
+import { AnimatedLegendList } from "@legendapp/list/reanimated";
 import { type ReactElement, useRef } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
+import { LinearTransition } from "react-native-reanimated";
 import { GUTTER, SPACING } from "../../theme/tokens";
 import { Text } from "../ui/text";
 import { useBottomPadding } from "../ui/use-bottom-padding";
@@ -12,6 +13,7 @@ import type { OpenConversationOverlay } from "./use-conversation-actions";
 import { useNowMs } from "./use-now-ms";
 
 const ESTIMATED_CARD_HEIGHT = 96;
+const ROW_TRANSITION = LinearTransition.duration(220);
 
 interface ConversationListProps {
 	conversationIds: string[];
@@ -25,7 +27,7 @@ export function ConversationList({ conversationIds, openOverlay }: ConversationL
 
 	return (
 		<>
-			<LegendList
+			<AnimatedLegendList
 				aria-label="Conversations"
 				data={conversationIds}
 				extraData={nowMs}
@@ -47,6 +49,7 @@ export function ConversationList({ conversationIds, openOverlay }: ConversationL
 					</View>
 				}
 				estimatedItemSize={ESTIMATED_CARD_HEIGHT}
+				itemLayoutAnimation={ROW_TRANSITION}
 				recycleItems={false}
 				showImmediately
 				onScrollBeginDrag={Keyboard.dismiss}

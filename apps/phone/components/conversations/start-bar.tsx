@@ -18,13 +18,13 @@ export const START_BAR_HEIGHT = 80;
 /** Floats over the end of the list, which fades out behind it. */
 export function StartBar(): ReactElement {
 	const { database } = useClient();
-	const { background } = useTheme().colors;
+	const { edgeFade } = useTheme().colors;
 	const paddingBottom = useBottomPadding();
 
 	return (
 		<View style={[styles.bar, { paddingBottom }]}>
 			<LinearGradient
-				colors={[`${background}00`, `${background}B3`, `${background}B3`]}
+				colors={[`${edgeFade}00`, `${edgeFade}E6`, `${edgeFade}F2`, edgeFade]}
 				style={styles.fade}
 			/>
 			<Button

@@ -8,16 +8,23 @@ import { areItemsIdentical } from "./arrays";
 import { InlineTokens } from "./inline-tokens";
 
 const MEASURED_ROW_COUNT = 20;
-const CHARACTER_WIDTH = 8.5;
-const MIN_COLUMN_LENGTH = 4;
-const MAX_COLUMN_LENGTH = 20;
+const CHARACTER_WIDTH = 8;
+/** Keeps a short word of wide letters on one line. */
+const EXTRA_COLUMN_LENGTH = 2;
+const MAX_COLUMN_LENGTH = 21;
+/** Kana, Hangul and Han characters, each about as wide as two Latin letters. */
+const WIDE_CHARACTER_PATTERN = /[\u2E80-\uD7A3]/g;
+
+function getCellLength(text = ""): number {
+	return text.length + (text.match(WIDE_CHARACTER_PATTERN)?.length ?? 0);
+}
 
 /** React Native has no table layout, so each column's width is estimated from the text of the first rows. */
 function getColumnWidths({ header, rows }: Tokens.Table, fontScale: number): number[] {
 	const measuredRows = [header, ...rows.slice(0, MEASURED_ROW_COUNT)];
 	return header.map((_, columnIndex) => {
-		const lengths = measuredRows.map((cells) => cells[columnIndex]?.text.length ?? 0);
-		const length = Math.min(MAX_COLUMN_LENGTH, Math.max(MIN_COLUMN_LENGTH, ...lengths));
+		const lengths = measuredRows.map((cells) => getCellLength(cells[columnIndex]?.text));
+		const length = Math.min(MAX_COLUMN_LENGTH, Math.max(...lengths) + EXTRA_COLUMN_LENGTH);
 		return Math.ceil(length * CHARACTER_WIDTH * fontScale) + 2 * SPACING.sm;
 	});
 }

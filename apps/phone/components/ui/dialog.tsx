@@ -70,22 +70,22 @@ export function Dialog({
 							{message ? <Text color="softText">{message}</Text> : null}
 						</View>
 						{children}
-						<View style={styles.actions}>
-							<Button
-								label={cancelLabel}
-								variant="ghost"
-								style={[styles.action, styles.cancel]}
-								onPress={() => onCancel()}
-							/>
-							<Button
-								label={confirmLabel}
-								variant={isDestructive ? "destructive" : "primary"}
-								isBusy={isBusy}
-								style={styles.action}
-								onPress={() => onConfirm()}
-							/>
-						</View>
-					</ScrollView>
+					</ScrollView>{" "}
+					<View style={styles.actions}>
+						<Button
+							label={cancelLabel}
+							variant="ghost"
+							style={[styles.action, styles.cancel]}
+							onPress={() => onCancel()}
+						/>
+						<Button
+							label={confirmLabel}
+							variant={isDestructive ? "destructive" : "primary"}
+							isBusy={isBusy}
+							style={styles.action}
+							onPress={() => onConfirm()}
+						/>
+					</View>
 				</Animated.View>
 			</View>
 		</Overlay>
@@ -110,10 +110,16 @@ const useStyles = createThemedStyles(({ colors }) => ({
 		backgroundColor: colors.sheet,
 		boxShadow: SHADOWS.floating,
 	},
-	content: { gap: SPACING.lg, padding: SPACING.xl },
+	content: { gap: SPACING.lg, padding: SPACING.xl, paddingBottom: SPACING.sm },
 	labels: { gap: SPACING.sm },
 	// Long labels wrap into a column, with the confirmation on top.
-	actions: { flexDirection: "row", flexWrap: "wrap-reverse", gap: SPACING.sm, marginTop: SPACING.xs },
-	action: { flexGrow: 1, minWidth: "45%", maxWidth: "100%" },
+	actions: {
+		flexDirection: "row",
+		flexWrap: "wrap-reverse",
+		gap: SPACING.sm,
+		padding: SPACING.xl,
+		paddingTop: SPACING.md,
+	},
+	action: { flexGrow: 1, minWidth: "48%", maxWidth: "100%" },
 	cancel: { backgroundColor: colors.fill },
 }));

@@ -70,7 +70,13 @@ export function Menu({ isOpen, anchor, title, items, onClose }: MenuProps): Reac
 	}
 
 	return (
-		<Overlay isOpen={isOpen} progress={progress} onDismiss={onClose} onClosed={runSelectedItem}>
+		<Overlay
+			shouldDismissKeyboard
+			isOpen={isOpen}
+			progress={progress}
+			onDismiss={onClose}
+			onClosed={runSelectedItem}
+		>
 			<Animated.View role="menu" style={[styles.menu, getMenuPosition(anchor, width, height), animatedStyle]}>
 				<ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
 					{title ? (

@@ -33,6 +33,8 @@ interface OverlayProps {
 	/** Called once the modal has unmounted. iOS cannot present a sibling modal before that. */
 	onClosed?: () => void;
 	isBackdropDisabled?: boolean;
+	/** Closes the keyboard on opening. An overlay that focuses its own field leaves this unset. */
+	shouldDismissKeyboard?: boolean;
 	children: ReactNode;
 }
 
@@ -43,6 +45,7 @@ export function Overlay({
 	onDismiss,
 	onClosed,
 	isBackdropDisabled,
+	shouldDismissKeyboard,
 	children,
 }: OverlayProps): ReactElement | null {
 	const styles = useStyles();
@@ -65,6 +68,10 @@ export function Overlay({
 			}),
 		);
 	}, [isOpen, phase, progress]);
+
+	useEffect(() => {
+		if (isOpen && shouldDismissKeyboard) Keyboard.dismiss();
+	}, [isOpen, shouldDismissKeyboard]);
 
 	useEffect(() => {
 		if (phase === "closed") notifyClosed();

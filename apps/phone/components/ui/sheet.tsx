@@ -1,5 +1,5 @@
-import { type ReactElement, type ReactNode, useEffect, useState } from "react";
-import { Keyboard, ScrollView, useWindowDimensions, View } from "react-native";
+import { type ReactElement, type ReactNode, useState } from "react";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -38,10 +38,6 @@ export function Sheet({ isOpen, title, subtitle, onClose, onClosed, children }: 
 		transform: [{ translateY: (1 - progress.get()) * sheetHeight.get() }],
 	}));
 
-	useEffect(() => {
-		if (isOpen) Keyboard.dismiss();
-	}, [isOpen]);
-
 	// Scrollable content keeps its own vertical gesture, which leaves the header for dragging.
 	const dragGesture = Gesture.Pan()
 		.activeOffsetY(DRAG_ACTIVATION_DISTANCE)
@@ -55,7 +51,13 @@ export function Sheet({ isOpen, title, subtitle, onClose, onClosed, children }: 
 		});
 
 	return (
-		<Overlay isOpen={isOpen} progress={progress} onDismiss={onClose} onClosed={onClosed}>
+		<Overlay
+			shouldDismissKeyboard
+			isOpen={isOpen}
+			progress={progress}
+			onDismiss={onClose}
+			onClosed={onClosed}
+		>
 			<View style={[styles.container, { marginTop }]}>
 				<GestureDetector gesture={dragGesture}>
 					<Animated.View

@@ -3,8 +3,8 @@ import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } fro
 import type { ColorName } from "../../theme/colors";
 import { useTheme } from "../../theme/theme-provider";
 import {
-	COMPACT_MAX_FONT_SCALE,
 	FONT_FAMILIES,
+	HEADING_MAX_FONT_SCALE,
 	MAX_FONT_SCALE,
 	type TextVariant,
 	TYPOGRAPHY,
@@ -30,7 +30,7 @@ export function Text({
 
 	return (
 		<NativeText
-			maxFontSizeMultiplier={isHeading ? COMPACT_MAX_FONT_SCALE : MAX_FONT_SCALE}
+			maxFontSizeMultiplier={isHeading ? HEADING_MAX_FONT_SCALE : MAX_FONT_SCALE}
 			style={[
 				TYPOGRAPHY[variant],
 				{ color: colors[color] },

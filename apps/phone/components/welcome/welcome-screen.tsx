@@ -43,14 +43,14 @@ export function WelcomeScreen(): ReactElement {
 
 	return (
 		<DarkRoute>
-			<DuskGradient opacity={1} centerPercent={128} />
+			<DuskGradient opacity={1} centerPercent={isShortWindow ? 133 : 129} />
 			<ScrollView
 				alwaysBounceVertical={false}
 				style={{ marginTop }}
 				contentContainerStyle={[styles.content, { paddingBottom }]}
 			>
 				<View style={styles.introduction}>
-					<Avatar size={isShortWindow ? 84 : 190} pose="idle" />
+					<Avatar size={isShortWindow ? 96 : 190} pose="idle" />
 					<Text role="heading" variant="display" style={!isShortWindow && styles.largeWordmark}>
 						Amble
 					</Text>
@@ -77,5 +77,5 @@ const styles = StyleSheet.create({
 	content: { flexGrow: 1, gap: 10, paddingHorizontal: GUTTER },
 	introduction: { flexGrow: 1, alignItems: "center", justifyContent: "center", paddingVertical: SPACING.xs },
 	largeWordmark: { fontSize: 46, lineHeight: 54, letterSpacing: -1.6 },
-	summary: { maxWidth: 300, marginTop: SPACING.xs },
+	summary: { maxWidth: 300, marginTop: 6 },
 });
