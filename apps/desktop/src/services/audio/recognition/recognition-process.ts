@@ -27,7 +27,7 @@ export function startRecognitionProcess(entryPath: string, modelDirectory: strin
 	const subscriptions = new Set<Unsubscribe>();
 	/** The meaning of an exit, which depends on how far the process has got. */
 	let exitReason: RecognitionFailure = "recognition_unsupported";
-	let idleTimer: NodeJS.Timeout | undefined;
+	let idleTimer: ReturnType<typeof setTimeout> | undefined;
 
 	function terminate(): void {
 		clearTimeout(idleTimer);

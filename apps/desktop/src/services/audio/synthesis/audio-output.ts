@@ -87,7 +87,7 @@ function playTone(context: AudioContext, frequencyHz: number, delaySeconds: numb
 export function createAudioOutput(): AudioOutput {
 	let openContext: AudioContext | undefined;
 	let activeSoundCount = 0;
-	let idleTimer: NodeJS.Timeout | undefined;
+	let idleTimer: ReturnType<typeof setTimeout> | undefined;
 
 	function closeContext(): void {
 		// Closing fails on a disconnected device, which has nothing left to release.
