@@ -19,7 +19,7 @@ const OTHER_MODELS: Record<CloudVendor, string[]> = {
 };
 const CUT_STREAM_TEXT = "This reply stops in the";
 
-export type VendorRequest = { vendor: CloudVendor; apiKey: string } & (
+type VendorRequest = { vendor: CloudVendor; apiKey: string } & (
 	| { type: "reply"; model: string; context: ChatContext }
 	| { type: "keyTest"; model: string }
 	| { type: "modelList" }

@@ -11,20 +11,20 @@ interface ConsentDialog {
 export function useConsentDialog(): ConsentDialog {
 	const [isOpen, setIsOpen] = useState(false);
 	const [vendorName, setVendorName] = useState("");
-	const resolveRequest = useRef<(isGranted: boolean) => void>(undefined);
+	const resolveConsent = useRef<(isGranted: boolean) => void>(undefined);
 
 	function requestConsent(vendor: CloudVendor): Promise<boolean> {
-		resolveRequest.current?.(false);
+		resolveConsent.current?.(false);
 		setVendorName(PROVIDER_NAMES[vendor]);
 		setIsOpen(true);
 		return new Promise((resolve) => {
-			resolveRequest.current = resolve;
+			resolveConsent.current = resolve;
 		});
 	}
 
 	function answerRequest(isGranted: boolean): void {
 		setIsOpen(false);
-		resolveRequest.current?.(isGranted);
+		resolveConsent.current?.(isGranted);
 	}
 
 	const consentDialog = (
