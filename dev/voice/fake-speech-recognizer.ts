@@ -4,15 +4,7 @@ import type { PhoneSpeechRecognizer } from "../../apps/phone/services/voice/voic
 
 const WORD_INTERVAL_MS = 260;
 
-export const FAKE_RECOGNITION_AVAILABILITIES = [
-	"available",
-	"permission_denied",
-	"language_missing",
-	"language_unsupported",
-	"recognition_unsupported",
-] as const;
-
-export type FakeRecognitionAvailability = (typeof FAKE_RECOGNITION_AVAILABILITIES)[number];
+export type FakeRecognitionAvailability = "available" | RecognitionFailure;
 
 export interface FakeSpeechRecognizer extends PhoneSpeechRecognizer {
 	/** True while the microphone is held. */

@@ -14,7 +14,7 @@ const SCRIPT_PHRASES = [
 	"Thanks, that sounds good.",
 ];
 
-export interface FakeVoiceControls {
+interface FakeVoiceControls {
 	/** The whole phrase is recognized at once. */
 	sayPhrase(phrase: string): void;
 	receiveCall(): void;

@@ -3,7 +3,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { CHAT_ID, storeTestChat } from "../support/test-chat";
 import { renderPhoneApp } from "./render-phone-app";
 
-export const WALK_URL = `/walk/${CHAT_ID}`;
+const WALK_URL = `/walk/${CHAT_ID}`;
 
 type WalkOptions = Parameters<typeof renderPhoneApp>[0] & { settings?: Partial<Settings> };
 

@@ -21,6 +21,7 @@ it.each([
 	["disconnected earbuds", (voice) => voice.controls.disconnectHeadphones()],
 ])("stops on %s", async (_name, stopReading) => {
 	const voice = await startReading();
+	await screen.findByRole("button", { name: "Stop reading" });
 
 	await stopReading(voice);
 
