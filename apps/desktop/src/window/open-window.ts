@@ -1,5 +1,5 @@
 import { createObservable } from "@amble/core/utilities/observable";
-import { quitEventLoop, runEventLoop } from "slint-ui";
+import { quitEventLoop, runEventLoop, setXdgAppId } from "slint-ui";
 import type { DesktopSession } from "../desktop-session";
 import type { VoiceServices } from "../services/audio/voice-services";
 import { hasSystemTray } from "../services/system-tray";
@@ -24,6 +24,8 @@ export async function openWindow(session: DesktopSession, voice: VoiceServices):
 	process.env.SLINT_BACKEND ??= process.platform === "linux" ? "winit-skia-software" : "winit";
 	const ui = loadUi();
 	const appWindow = new ui.AppWindow();
+	setXdgAppId("amble");
+	appWindow.show();
 	const getCurrentMinute = (): number => Math.floor(Date.now() / MINUTE_MS);
 	const isOnScreen = createObservable(true);
 	const currentMinute = createObservable(getCurrentMinute());
@@ -51,7 +53,6 @@ export async function openWindow(session: DesktopSession, voice: VoiceServices):
 		currentMinute.setValue(getCurrentMinute());
 	}, VISIBILITY_POLL_INTERVAL_MS);
 
-	appWindow.show();
 	const closed = runEventLoop({ quitOnLastWindowClosed: tray === undefined }).then(() => {
 		clearInterval(pollTimer);
 		unbindSession();

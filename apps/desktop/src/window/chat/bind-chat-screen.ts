@@ -25,14 +25,27 @@ export interface ChatScreen {
 	openNewConversation(): void;
 }
 
+function observeStreaming(context: BindingContext, conversationId: Observable<string>): Observable<boolean> {
+	const isStreaming = createObservable(false);
+	function updateStreaming(): void {
+		isStreaming.setValue(
+			listStreamingReplyIds(context.app.database.store, conversationId.getValue()).length > 0,
+		);
+	}
+	context.observeValue(conversationId, updateStreaming);
+	context.observeTable("drafts", updateStreaming);
+	return isStreaming;
+}
+
 export function bindChatScreen(context: BindingContext): ChatScreen {
 	const { database } = context.app;
 	const { store } = database;
 	const chatGlobal = context.getGlobal<ChatGlobal>("Chat");
 	const conversationId = createObservable(listConversationIds(store)[0] ?? getNewConversationId(database));
-	const isStreaming = createObservable(false);
+	const isStreaming = observeStreaming(context, conversationId);
 	const composer = bindComposer(context, conversationId, isStreaming);
-	const { loadMessages } = bindMessages(context, conversationId, composer);
+	const preparation = bindPreparation(context, conversationId, isStreaming);
+	const { loadMessages } = bindMessages(context, conversationId, composer, preparation);
 
 	function selectConversation(selectedId: string, anchorMessageId?: string): void {
 		conversationId.setValue(selectedId);
@@ -51,13 +64,8 @@ export function bindChatScreen(context: BindingContext): ChatScreen {
 		chatGlobal.is_stored = summary !== undefined;
 	}
 
-	function updateStreaming(): void {
-		isStreaming.setValue(listStreamingReplyIds(store, conversationId.getValue()).length > 0);
-	}
-
 	context.observeValue(conversationId, showHeader);
-	context.observeValue(conversationId, updateStreaming);
-	context.observeTable("drafts", updateStreaming);
+	context.addCleanup(composer.sentMessages.subscribe(preparation.prepareAfterReply));
 	context.observeTable("conversations", () => {
 		const wasStored = chatGlobal.is_stored;
 		showHeader();
@@ -65,7 +73,6 @@ export function bindChatScreen(context: BindingContext): ChatScreen {
 		if (wasStored && !chatGlobal.is_stored)
 			queueMicrotask(() => selectConversation(getNewConversationId(database)));
 	});
-	bindPreparation(context, conversationId, isStreaming);
 
 	chatGlobal.suggestions = SUGGESTIONS;
 	context.bindCallbacks(chatGlobal, {

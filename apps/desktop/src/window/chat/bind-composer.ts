@@ -100,11 +100,7 @@ export function bindComposer(
 	}
 
 	/** Keeps whatever was typed while the message was being stored. */
-	function removeSentText(sentConversationId: string, sentText: string): void {
-		if (conversationId.getValue() !== sentConversationId) {
-			storeUnsentText(sentConversationId, "");
-			return;
-		}
+	function removeSentText(sentText: string): void {
 		if (edit) endEdit();
 		else
 			changeText(composer.text.startsWith(sentText) ? composer.text.slice(sentText.length) : composer.text);
@@ -116,12 +112,14 @@ export function bindComposer(
 		if (isSending || composer.is_streaming || !composer.can_send) return;
 		const targetConversationId = conversationId.getValue();
 		const { text } = composer;
+		const remainingText = edit?.unsentText ?? "";
 		isSending = true;
 		try {
 			await (edit
 				? chat.editMessage(targetConversationId, edit.questionId, text)
 				: chat.sendMessage(targetConversationId, text));
-			removeSentText(targetConversationId, text);
+			if (conversationId.getValue() === targetConversationId) removeSentText(text);
+			else storeUnsentText(targetConversationId, remainingText);
 		} catch (error) {
 			const runnerName = RUNNER_NAMES[database.store.getValue("runner")];
 			composer.error = describeDesktopError(getChatErrorCode(error), runnerName, "desktopHost");

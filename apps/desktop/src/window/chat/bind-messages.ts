@@ -12,6 +12,7 @@ import { throttle } from "es-toolkit/function";
 import { convertToPlainText } from "../markdown/plain-text";
 import type { BindingContext } from "../window-context";
 import type { Composer } from "./bind-composer";
+import type { Preparation } from "./bind-preparation";
 import { createMessageModel, type MessageModel } from "./message-model";
 
 /** Rendering shares a thread with the server, so tokens are drawn in batches. */
@@ -56,6 +57,7 @@ export function bindMessages(
 	context: BindingContext,
 	conversationId: Observable<string>,
 	composer: Composer,
+	preparation: Preparation,
 ): MessageList {
 	const { database, chat } = context.app;
 	const { store } = database;
@@ -120,6 +122,7 @@ export function bindMessages(
 		async retry_message(messageId) {
 			composer.requestFocus();
 			await chat.retryMessage(conversationId.getValue(), messageId);
+			preparation.prepareAfterReply();
 		},
 		async delete_message(messageId) {
 			const messageConversationId = conversationId.getValue();

@@ -1,27 +1,42 @@
 import { createObservable, type Observable } from "@amble/core/utilities/observable";
 import type { BindingContext } from "../window-context";
 
-/** Has the runner prepare the next reply of the chat on screen: when it opens, and after each reply. */
+export interface Preparation {
+	/** Only a typed request calls this. A phone or a walk prepares its own context, which this would replace. */
+	prepareAfterReply(): void;
+}
+
+/** Has the runner prepare the next reply of the chat while it is on screen. */
 export function bindPreparation(
 	context: BindingContext,
 	conversationId: Observable<string>,
 	isStreaming: Observable<boolean>,
-): void {
+): Preparation {
 	const { screen, isOnScreen } = context;
 	const { chat, runner } = context.app;
 	const isChatVisible = createObservable(false);
+	let isPreparationDue = false;
 
 	function updateVisibility(): void {
 		isChatVisible.setValue(screen.getValue() === "chat" && isOnScreen.getValue());
 	}
 
-	function prepareReply(): void {
-		if (isChatVisible.getValue() && !isStreaming.getValue()) chat.prepareReply(conversationId.getValue());
+	function prepareIfDue(): void {
+		if (!isPreparationDue || !isChatVisible.getValue() || isStreaming.getValue()) return;
+		isPreparationDue = false;
+		chat.prepareReply(conversationId.getValue());
 	}
 
-	isChatVisible.subscribe((isVisible) => (isVisible ? prepareReply() : chat.cancelPreparation()));
-	for (const source of [conversationId, isStreaming, runner.state])
-		context.addCleanup(source.subscribe(prepareReply));
+	function requestPreparation(): void {
+		isPreparationDue = true;
+		prepareIfDue();
+	}
+
+	isChatVisible.subscribe((isVisible) => (isVisible ? requestPreparation() : chat.cancelPreparation()));
+	context.addCleanup(conversationId.subscribe(requestPreparation));
+	context.addCleanup(runner.state.subscribe(requestPreparation));
+	context.observeValue(isStreaming, prepareIfDue);
 	context.observeValue(screen, updateVisibility);
 	context.observeValue(isOnScreen, updateVisibility);
+	return { prepareAfterReply: requestPreparation };
 }

@@ -73,13 +73,19 @@ function appendCursor(blocks: Block[]): Block[] {
 	return blocks.with(-1, { ...lastBlock, text });
 }
 
+/** Slint rebuilds a table on each change, so a streamed table grows by whole rows. */
+function removePartialTableRow(text: string): string {
+	const lastLineIndex = text.lastIndexOf("\n") + 1;
+	return text.startsWith("|", lastLineIndex) ? text.slice(0, lastLineIndex) : text;
+}
+
 export function createBlockModel(): BlockModel {
 	const parseMarkdown = createMarkdownParser();
 	const rows = new ListModel(createBlockRow);
 	return {
 		rows,
 		setText(text, isStreaming) {
-			const blocks = flattenTokens(parseMarkdown(text));
+			const blocks = flattenTokens(parseMarkdown(isStreaming ? removePartialTableRow(text) : text));
 			rows.setItems(isStreaming ? appendCursor(blocks) : blocks);
 		},
 	};

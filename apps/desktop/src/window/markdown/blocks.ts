@@ -3,7 +3,7 @@ import { createRichText, makeBold, type RichText } from "./markup";
 
 const CHARACTER_WIDTH_PX = 8.4;
 /** A table scrolls sideways rather than wrap a column's text below this width. */
-const MIN_WRAPPED_WIDTH_PX = 130;
+const MIN_WRAPPED_WIDTH_PX = 120;
 const MAX_COLUMN_WIDTH_PX = 480;
 const WIDE_CHARACTER_PATTERN = /[\u2E80-\uD7FF\uF900-\uFFEF]/g;
 

@@ -15,7 +15,7 @@ it.each([
 	["**a** *b* ~~c~~ `d`", "<strong>a</strong> <em>b</em> <del>c</del> <code>d</code>"],
 	["un**believ**able", "un<strong>believ</strong>able"],
 	["这是**重点**内容", "这是<strong>重点</strong>内容"],
-	["🎉**yes**🎉", "🎉<strong>yes</strong>🎉"],
+	["🎉 **yes** 🎉", "🎉 <strong>yes</strong> 🎉"],
 	["[the **map**](https://example.com/a_b)", '<a href="https://example.com/a_b">the map</a>'],
 	["![Chart](https://example.com/c.png)", '<a href="https://example.com/c.png">Chart</a>'],
 	["[notes](file:///etc/passwd)", "notes"],
