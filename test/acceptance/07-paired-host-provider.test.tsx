@@ -1,12 +1,12 @@
 import { screen, waitFor } from "@testing-library/react-native";
-import { NEW_CHAT_URL } from "../phone/provider-steps";
 import { sendMessage } from "../phone/render-chat";
 import { readLatestTexts, renderPairedPhone } from "../phone/render-with-desktop";
+import { CHAT_URL } from "../support/test-chat";
 
 // The benchmark measures the 2 s limit of this check.
 describe("Paired and using the host provider", () => {
 	it("stores the phone's message on the desktop before the reply starts", async () => {
-		const { desktop } = await renderPairedPhone({ initialUrl: NEW_CHAT_URL });
+		const { desktop } = await renderPairedPhone({ initialUrl: CHAT_URL });
 		desktop.fakeRunner.configure({ pauseAfterTokenCount: 0 });
 
 		await sendMessage("Shall we go out?");
@@ -17,7 +17,7 @@ describe("Paired and using the host provider", () => {
 	});
 
 	it("streams the host's reply on the phone", async () => {
-		const { desktop } = await renderPairedPhone({ initialUrl: NEW_CHAT_URL });
+		const { desktop } = await renderPairedPhone({ initialUrl: CHAT_URL });
 		desktop.fakeRunner.configure({ reply: ["Nice day", " for a walk."], pauseAfterTokenCount: 1 });
 
 		await sendMessage("Shall we go out?");
@@ -26,12 +26,12 @@ describe("Paired and using the host provider", () => {
 	});
 
 	it("has the reply on both devices after both restart", async () => {
-		const { desktop, phone } = await renderPairedPhone({ initialUrl: NEW_CHAT_URL });
+		const { desktop, phone } = await renderPairedPhone({ initialUrl: CHAT_URL });
 		await sendMessage("Shall we go out?");
 		await screen.findByRole("button", { name: "Copy reply" });
 
 		await desktop.restart();
-		await phone.restartApp(NEW_CHAT_URL);
+		await phone.restartApp(CHAT_URL);
 
 		expect(await screen.findByText("Nice day for a walk.")).toBeOnTheScreen();
 		expect(await readLatestTexts(desktop.app.database)).toEqual(["Shall we go out?", "Nice day for a walk."]);

@@ -1,11 +1,12 @@
 import { screen, waitFor } from "@testing-library/react-native";
-import { NEW_CHAT_URL, saveAnthropicKey, switchProvider } from "../phone/provider-steps";
+import { saveAnthropicKey, switchProvider } from "../phone/provider-steps";
 import { pressButton, sendMessage } from "../phone/render-chat";
 import { readLatestTexts, renderPairedPhone } from "../phone/render-with-desktop";
+import { CHAT_URL } from "../support/test-chat";
 
 async function chatWithCloudProvider() {
 	const { desktop, phone } = await renderPairedPhone({
-		initialUrl: NEW_CHAT_URL,
+		initialUrl: CHAT_URL,
 		prepareDatabase: saveAnthropicKey,
 	});
 	await switchProvider(/^Anthropic/);

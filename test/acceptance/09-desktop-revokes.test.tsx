@@ -1,10 +1,11 @@
 import { screen } from "@testing-library/react-native";
-import { NEW_CHAT_URL, openProviderPicker } from "../phone/provider-steps";
+import { openProviderPicker } from "../phone/provider-steps";
 import { sendMessage } from "../phone/render-chat";
 import { readLatestTexts, renderPairedPhone } from "../phone/render-with-desktop";
+import { CHAT_URL } from "../support/test-chat";
 
 async function sendAfterRevocation() {
-	const { desktop, phone } = await renderPairedPhone({ initialUrl: NEW_CHAT_URL });
+	const { desktop, phone } = await renderPairedPhone({ initialUrl: CHAT_URL });
 	await desktop.app.server.revokeDevice(phone.client.database.deviceId);
 	await sendMessage("Are you there?");
 	return { desktop, errorTitle: await screen.findByText("This phone isn’t paired") };

@@ -1,11 +1,11 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { getRunnerGuidance } from "../../apps/desktop/src/guidance";
-import { NEW_CHAT_URL } from "../phone/provider-steps";
 import { pressButton, sendMessage } from "../phone/render-chat";
 import { renderPairedPhone } from "../phone/render-with-desktop";
+import { CHAT_URL } from "../support/test-chat";
 
 async function sendWhileRunnerIsStopped() {
-	const { desktop } = await renderPairedPhone({ initialUrl: NEW_CHAT_URL });
+	const { desktop } = await renderPairedPhone({ initialUrl: CHAT_URL });
 	await desktop.fakeRunner.stop();
 	await sendMessage("Shall we go out?");
 	return desktop;
