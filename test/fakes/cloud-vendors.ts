@@ -4,8 +4,8 @@ import {
 	type CloudProvider,
 	type CloudProviders,
 	DEFAULT_MODELS,
+	mapCloudVendors,
 } from "@amble/core/providers/cloud/cloud-provider";
-import { mapCloudVendors } from "@amble/core/providers/cloud/create-cloud-providers";
 import type { CloudVendor } from "@amble/core/providers/provider-ids";
 import { REFUSAL_KEYS } from "../../dev/test-keys";
 import { createReplySource, type ReplyControls } from "./reply-source";

@@ -20,3 +20,13 @@ export interface CloudProvider {
 }
 
 export type CloudProviders = Record<CloudVendor, CloudProvider>;
+
+export function mapCloudVendors(createProvider: (vendor: CloudVendor) => CloudProvider): CloudProviders {
+	return {
+		openai: createProvider("openai"),
+		anthropic: createProvider("anthropic"),
+		gemini: createProvider("gemini"),
+		mistral: createProvider("mistral"),
+		xai: createProvider("xai"),
+	};
+}

@@ -1,21 +1,11 @@
 import type { CloudVendor } from "../provider-ids";
-import { type CloudProvider, type CloudProviders, DEFAULT_MODELS } from "./cloud-provider";
+import { type CloudProviders, DEFAULT_MODELS, mapCloudVendors } from "./cloud-provider";
 import type { VendorClient } from "./vendor-client";
 
 /** An inline `require` defers the evaluation of the AI SDK from start-up to the first cloud request. */
 function loadVendorClient(vendor: CloudVendor, fetch: typeof globalThis.fetch): VendorClient {
 	const { createVendorClient }: typeof import("./vendor-client") = require("./vendor-client");
 	return createVendorClient(vendor, fetch);
-}
-
-export function mapCloudVendors(createProvider: (vendor: CloudVendor) => CloudProvider): CloudProviders {
-	return {
-		openai: createProvider("openai"),
-		anthropic: createProvider("anthropic"),
-		gemini: createProvider("gemini"),
-		mistral: createProvider("mistral"),
-		xai: createProvider("xai"),
-	};
 }
 
 export function createCloudProviders(fetch: typeof globalThis.fetch): CloudProviders {
