@@ -3,19 +3,19 @@ import Download from "lucide-react-native/icons/download";
 import Share from "lucide-react-native/icons/share";
 import Trash from "lucide-react-native/icons/trash";
 import { type ReactElement, useState } from "react";
-import { View } from "react-native";
 import { useEraseAllData } from "../../hooks/use-erase-all-data";
 import { Dialog } from "../ui/dialog";
 import { ListRow } from "../ui/list-row";
 import { ListSection } from "../ui/list-section";
 import { AppLockRow } from "./app-lock-row";
 import { EraseDialog } from "./erase-dialog";
-import { TransferStatus } from "./transfer-status";
-import { useDataTransfer } from "./use-data-transfer";
+import type { DataTransfer } from "./use-data-transfer";
 
-export function DataSection(): ReactElement {
+export function DataSection({
+	transfer,
+	runTransfer,
+}: Pick<DataTransfer, "transfer" | "runTransfer">): ReactElement {
 	const eraseAllData = useEraseAllData();
-	const { transfer, runTransfer } = useDataTransfer();
 	const [exportDialogState, setExportDialogState] = useState<"closed" | "open" | "confirmed">("closed");
 	const [isEraseDialogOpen, setIsEraseDialogOpen] = useState(false);
 	const isRunning = transfer?.status === "running";
@@ -29,26 +29,20 @@ export function DataSection(): ReactElement {
 		<>
 			<ListSection title="Your data">
 				<AppLockRow />
-				<View>
-					<ListRow
-						icon={Share}
-						title="Export all data"
-						accessory="chevron"
-						disabled={isRunning}
-						onPress={() => setExportDialogState("open")}
-					/>
-					{transfer?.kind === "export" && <TransferStatus transfer={transfer} />}
-				</View>
-				<View>
-					<ListRow
-						icon={Download}
-						title="Import"
-						accessory="chevron"
-						disabled={isRunning}
-						onPress={() => runTransfer("import")}
-					/>
-					{transfer?.kind === "import" && <TransferStatus transfer={transfer} />}
-				</View>
+				<ListRow
+					icon={Share}
+					title="Export all data"
+					accessory="chevron"
+					disabled={isRunning}
+					onPress={() => setExportDialogState("open")}
+				/>
+				<ListRow
+					icon={Download}
+					title="Import"
+					accessory="chevron"
+					disabled={isRunning}
+					onPress={() => runTransfer("import")}
+				/>
 				<ListRow
 					icon={Trash}
 					title="Delete all data"

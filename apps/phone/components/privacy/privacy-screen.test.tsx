@@ -114,6 +114,14 @@ describe("Import", () => {
 		expect(await screen.findByText("That file is incomplete")).toBeOnTheScreen();
 	});
 
+	it("removes the result when it is dismissed", async () => {
+		await importFile(createInputFile(""));
+
+		await pressButton("OK");
+
+		expect(screen.queryByText("That file is empty")).toBeNull();
+	});
+
 	it("deletes the picker's copy", async () => {
 		const { services } = await importFile(createInputFile(await createExportText()));
 

@@ -7,10 +7,17 @@ import { Screen } from "../ui/screen";
 import { Text } from "../ui/text";
 import { DataSection } from "./data-section";
 import { DestinationSection } from "./destination-section";
+import { TransferStatus } from "./transfer-status";
+import { useDataTransfer } from "./use-data-transfer";
 
 export function PrivacyScreen(): ReactElement {
+	const { transfer, runTransfer, dismissResult } = useDataTransfer();
+
 	return (
-		<Screen title="Privacy">
+		<Screen
+			title="Privacy"
+			footer={transfer && <TransferStatus transfer={transfer} onDismiss={dismissResult} />}
+		>
 			<View style={styles.header}>
 				<HeroIcon icon={ShieldCheck} />
 				<Text role="heading" variant="title" isCentered style={styles.title}>
@@ -21,7 +28,7 @@ export function PrivacyScreen(): ReactElement {
 				</Text>
 			</View>
 			<DestinationSection />
-			<DataSection />
+			<DataSection transfer={transfer} runTransfer={runTransfer} />
 		</Screen>
 	);
 }

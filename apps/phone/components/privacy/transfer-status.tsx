@@ -1,28 +1,36 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
-import { RADIUS, SPACING } from "../../theme/tokens";
+import { ScrollView, useWindowDimensions } from "react-native";
+import { Button } from "../ui/button";
+import { Card } from "../ui/card";
 import { Notice } from "../ui/notice";
 import { ProgressBar } from "../ui/progress-bar";
 import { Text } from "../ui/text";
 import type { TransferState } from "./use-data-transfer";
 
-export function TransferStatus({ transfer }: { transfer: TransferState }): ReactElement {
+interface TransferStatusProps {
+	transfer: TransferState;
+	onDismiss: () => void;
+}
+
+export function TransferStatus({ transfer, onDismiss }: TransferStatusProps): ReactElement {
+	// With large text, a result would otherwise extend beyond the window.
+	const maxHeight = useWindowDimensions().height / 2;
+
 	if (transfer.status === "finished") {
-		return <Notice {...transfer.description} style={[styles.status, styles.notice]} />;
+		return (
+			<ScrollView alwaysBounceVertical={false} style={{ maxHeight }}>
+				<Notice {...transfer.description}>
+					<Button label="OK" size="small" onPress={onDismiss} />
+				</Notice>
+			</ScrollView>
+		);
 	}
 
 	const label = transfer.kind === "export" ? "Exporting" : "Importing";
 	return (
-		<View style={styles.status}>
+		<Card>
+			<Text weight="medium">{`${label}… ${Math.round(transfer.fraction * 100)}%`}</Text>
 			<ProgressBar label={label} fraction={transfer.fraction} />
-			<Text variant="secondary" color="mutedText">
-				{`${label}… ${Math.round(transfer.fraction * 100)}%`}
-			</Text>
-		</View>
+		</Card>
 	);
 }
-
-const styles = StyleSheet.create({
-	status: { gap: SPACING.sm, marginHorizontal: SPACING.lg, marginBottom: SPACING.md },
-	notice: { borderRadius: RADIUS.block },
-});

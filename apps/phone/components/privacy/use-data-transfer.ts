@@ -19,10 +19,11 @@ export type TransferState =
 	| { kind: TransferKind; status: "running"; fraction: number }
 	| { kind: TransferKind; status: "finished"; description: TransferDescription };
 
-interface DataTransfer {
+export interface DataTransfer {
 	/** The running or most recent transfer. A cancelled transfer leaves none. */
 	transfer: TransferState | undefined;
 	runTransfer(kind: TransferKind): Promise<void>;
+	dismissResult(): void;
 }
 
 const MIN_PROGRESS_STEP = 0.01;
@@ -63,5 +64,5 @@ export function useDataTransfer(): DataTransfer {
 		else showToast(description.title, description.tone === "error" ? "error" : "success");
 	}
 
-	return { transfer, runTransfer };
+	return { transfer, runTransfer, dismissResult: () => setTransfer(undefined) };
 }

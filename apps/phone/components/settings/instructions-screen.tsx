@@ -58,7 +58,7 @@ export function InstructionsScreen(): ReactElement {
 				multiline
 				value={input}
 				hint={`${lengthDifference} left`}
-				error={isTooLong ? `Shorten this by ${lengthDifference} to save it.` : undefined}
+				error={isTooLong ? `Shorten this by ${lengthDifference}.` : undefined}
 				style={styles.input}
 				onChangeText={setInput}
 			/>

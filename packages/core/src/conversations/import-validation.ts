@@ -12,6 +12,8 @@ import { EXPORT_FORMAT, EXPORT_VERSION, portableSettingsSchema } from "./export-
 import type { ProgressListener } from "./files";
 import { ImportError } from "./import-error";
 
+const PROGRESS_INTERVAL_ROW_COUNT = 100;
+
 /** Accepts any RFC 3339 time, because some JSON tools rewrite the offset or the precision. */
 const importedTimestampSchema = z
 	.string()
@@ -79,7 +81,8 @@ export async function validateImportDocument(
 		if (messageIds.has(message.id)) throw new ImportError("invalid_value", `messages[${index}].id`);
 		messageIds.add(message.id);
 		if (!message.deleted) parent.messages.push(message);
-		onProgress((index + 1) / messages.length);
+		if (index % PROGRESS_INTERVAL_ROW_COUNT !== 0) continue;
+		onProgress(index / messages.length);
 		await yieldToEventLoop();
 	}
 
