@@ -151,7 +151,9 @@ describe("the overflow menu", () => {
 
 		await selectMenuItem("Share as Markdown");
 
-		await waitFor(() => expect(shareSpy).toHaveBeenCalledWith(expect.objectContaining({ name: "Hello.md" })));
+		await waitFor(() =>
+			expect(shareSpy).toHaveBeenCalledWith(expect.objectContaining({ name: "amble-hello.md" })),
+		);
 	});
 
 	it("returns to the list after deleting the conversation", async () => {

@@ -24,7 +24,7 @@ export function SyncHelp({ status, hostName }: SyncHelpProps): ReactElement {
 		case "paused":
 			return (
 				<Notice
-					title="Another provider is answering"
+					title="Sync is paused"
 					detail={`Conversations sync while ${hostName} is your provider. Until then, everything is saved on this phone.`}
 				>
 					<Button

@@ -9,6 +9,8 @@ import { TextInput, type TextInputProps } from "./text-input";
 interface TextFieldProps extends TextInputProps {
 	label: string;
 	error?: string;
+	/** Marks the frame without a message, for a field whose error is shown elsewhere. */
+	isInvalid?: boolean;
 	hint?: string;
 	/** A control inside the field, after the text. */
 	trailing?: ReactNode;
@@ -18,6 +20,7 @@ interface TextFieldProps extends TextInputProps {
 export function TextField({
 	label,
 	error,
+	isInvalid = Boolean(error),
 	hint,
 	trailing,
 	containerStyle,
@@ -34,7 +37,7 @@ export function TextField({
 			<Text variant="secondary" color="mutedText" style={styles.annotation}>
 				{label}
 			</Text>
-			<View style={[styles.frame, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
+			<View style={[styles.frame, isFocused && styles.focused, isInvalid && styles.invalid]}>
 				<TextInput
 					aria-label={label}
 					style={[styles.input, props.multiline && styles.multiline, style]}
