@@ -1,3 +1,4 @@
+import { sendMessage } from "../../e2e/phone/page-actions";
 import {
 	CHAT_URL,
 	FIRST_PAGE_KEY,
@@ -10,18 +11,6 @@ import { test } from "./fixtures";
 const HOST_FIELDS = { providerId: "desktopHost", model: "qwen3:8b" };
 
 const CONVERSATIONS: Record<string, { title: string; messages: TestChatMessage[] }> = {
-	error: {
-		title: "Sourdough schedule",
-		messages: [
-			{ ...HOST_FIELDS, text: "Scale my recipe to two loaves" },
-			{
-				...HOST_FIELDS,
-				text: "Double everything and keep the timing:\n\n```\nflour   1000 g\nwater    720 g\nstarter  200 g\n```",
-			},
-			{ ...HOST_FIELDS, text: "And if my kitchen is cold?" },
-			{ ...HOST_FIELDS, status: "error", errorCode: "runner_unavailable" },
-		],
-	},
 	markdown: {
 		title: "Packing for the coast path",
 		messages: [
@@ -83,17 +72,34 @@ for (const [name, { title, messages }] of Object.entries(CONVERSATIONS)) {
 	});
 }
 
+test("chat: error", async ({ page, launchApp, saveScreenshot, desktop }) => {
+	const messages: TestChatMessage[] = [
+		{ ...HOST_FIELDS, text: "Scale my recipe to two loaves" },
+		{
+			...HOST_FIELDS,
+			text: "Double everything and keep the timing:\n\n```\nflour   1000 g\nwater    720 g\nstarter  200 g\n```",
+		},
+	];
+	await desktop.stopRunner();
+	await launchApp({
+		desktop,
+		initialUrl: CHAT_URL,
+		prepareDatabase: (database) => storeTestChat(database, messages, "Sourdough schedule"),
+	});
+	await sendMessage(page, "And if my kitchen is cold?");
+	await page.getByText("runner_unavailable").waitFor();
+	await saveScreenshot("chat-error");
+});
+
 test("chat: new, over the limit and at the limit", async ({ page, launchApp, saveScreenshot }) => {
 	await launchApp({ initialUrl: CHAT_URL, prepareDatabase: (database) => storeTestChat(database, []) });
 	await saveScreenshot("chat-new");
 
-	await page.getByRole("textbox").fill("A long walk helps. ".repeat(425));
-	await page.getByRole("button", { name: "Send" }).click();
+	await sendMessage(page, "A long walk helps. ".repeat(425));
 	await saveScreenshot("chat-over-limit");
 
 	await page.evaluate(() => window.fakeDevice.onDeviceModel.queueReply({ text: "", outcome: "stall" }));
-	await page.getByRole("textbox").fill("A long walk helps. ".repeat(421));
-	await page.getByRole("button", { name: "Send" }).click();
+	await sendMessage(page, "A long walk helps. ".repeat(421));
 	await saveScreenshot("chat-thinking");
 });
 
@@ -112,8 +118,7 @@ test("chat: streaming, menus and editing", async ({ page, launchApp, saveScreens
 		text,
 		outcome: "stall",
 	});
-	await page.getByRole("textbox").fill("Plan Saturday for me");
-	await page.getByRole("button", { name: "Send" }).click();
+	await sendMessage(page, "Plan Saturday for me");
 	await page.getByText("river west").waitFor();
 	await saveScreenshot("chat-streaming");
 

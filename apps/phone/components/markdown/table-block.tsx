@@ -10,13 +10,17 @@ import { InlineTokens } from "./inline-tokens";
 const MEASURED_ROW_COUNT = 20;
 const CHARACTER_WIDTH = 8;
 /** Keeps a short word of wide letters on one line. */
-const EXTRA_COLUMN_LENGTH = 2;
-const MAX_COLUMN_LENGTH = 21;
+const EXTRA_COLUMN_LENGTH = 1.5;
+const MAX_COLUMN_LENGTH = 22;
 /** Kana, Hangul and Han characters, each about as wide as two Latin letters. */
 const WIDE_CHARACTER_PATTERN = /[\u2E80-\uD7A3]/g;
+const UPPERCASE_PATTERN = /\p{Lu}/gu;
 
+/** Returns the width of `text` in lowercase Latin letters. */
 function getCellLength(text = ""): number {
-	return text.length + (text.match(WIDE_CHARACTER_PATTERN)?.length ?? 0);
+	const wideCount = text.match(WIDE_CHARACTER_PATTERN)?.length ?? 0;
+	const uppercaseCount = text.match(UPPERCASE_PATTERN)?.length ?? 0;
+	return text.length + wideCount + uppercaseCount / 2;
 }
 
 /** React Native has no table layout, so each column's width is estimated from the text of the first rows. */

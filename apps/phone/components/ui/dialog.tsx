@@ -70,7 +70,7 @@ export function Dialog({
 							{message ? <Text color="softText">{message}</Text> : null}
 						</View>
 						{children}
-					</ScrollView>{" "}
+					</ScrollView>
 					<View style={styles.actions}>
 						<Button
 							label={cancelLabel}
