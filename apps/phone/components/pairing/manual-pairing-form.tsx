@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { createThemedStyles } from "../../theme/themed-styles";
 import { RADIUS, SPACING } from "../../theme/tokens";
 import { Dialog } from "../ui/dialog";
+import { FieldError } from "../ui/field-error";
 import { Text } from "../ui/text";
 import { TextField } from "../ui/text-field";
 import { ADDRESS_INPUT_PROPS } from "./address-input-props";
@@ -19,22 +20,26 @@ export function ManualPairingForm({ pairing }: { pairing: ManualPairing }): Reac
 		<>
 			<PairingInstructions nextStep="The address and code are shown there." />
 			<View style={styles.endpoint}>
-				<TextField
-					label="Address"
-					value={values.address}
-					error={errors.address}
-					containerStyle={styles.address}
-					onChangeText={(text) => setValue("address", text)}
-					{...ADDRESS_INPUT_PROPS}
-				/>
-				<TextField
-					label="Port"
-					value={values.port}
-					error={errors.port}
-					inputMode="numeric"
-					containerStyle={styles.port}
-					onChangeText={(text) => setValue("port", text)}
-				/>
+				<View style={styles.fieldRow}>
+					<TextField
+						label="Address"
+						value={values.address}
+						isInvalid={errors.address !== undefined}
+						containerStyle={styles.address}
+						onChangeText={(text) => setValue("address", text)}
+						{...ADDRESS_INPUT_PROPS}
+					/>
+					<TextField
+						label="Port"
+						value={values.port}
+						isInvalid={errors.port !== undefined}
+						inputMode="numeric"
+						containerStyle={styles.port}
+						onChangeText={(text) => setValue("port", text)}
+					/>
+				</View>
+				{errors.address ? <FieldError message={errors.address} /> : null}
+				{errors.port ? <FieldError message={errors.port} /> : null}
 			</View>
 			<CodeField value={values.code} error={errors.code} onChange={(digits) => setValue("code", digits)} />
 			<Dialog
@@ -56,7 +61,8 @@ export function ManualPairingForm({ pairing }: { pairing: ManualPairing }): Reac
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-	endpoint: { flexDirection: "row", gap: SPACING.md },
+	endpoint: { gap: 6 },
+	fieldRow: { flexDirection: "row", gap: SPACING.md },
 	address: { flex: 7 },
 	port: { flex: 3 },
 	fingerprintCard: { paddingVertical: SPACING.lg, borderRadius: RADIUS.bubble, backgroundColor: colors.fill },
