@@ -50,7 +50,6 @@ export class ReplyTokenizer extends Tokenizer {
 		const header = getFirstTwoLines(source);
 		const columnCount = header.split("\n")[1]?.match(/-+/g)?.length ?? 0;
 		const isWithinLimits = header.length <= MAX_TABLE_HEADER_LENGTH && columnCount <= MAX_TABLE_COLUMN_COUNT;
-		header.split("|").length <= 2 * (MAX_TABLE_COLUMN_COUNT + 2);
 		return isWithinLimits ? super.table(source) : undefined;
 	}
 
