@@ -10,6 +10,7 @@ import {
 	waitForAssertion,
 	waitForConnectionStatus,
 } from "./support/fixtures";
+import { startRelay } from "./support/relay";
 
 describe("a phone's connection", () => {
 	it("returns by itself after the desktop restarts", async () => {
@@ -66,6 +67,36 @@ describe("a phone's connection", () => {
 });
 
 describe("a pairing with several addresses", () => {
+	/** The timers are fake, so the attempt on the silent address never times out. */
+	async function startPhoneWithSilentFirstAddress() {
+		enableFakeTimers();
+		const desktop = await startDesktop();
+		const relay = await startRelay(desktop.port);
+		const phone = await startPairedPhone(desktop, relay.port);
+		await updateHostPairing(phone.database, () => ({ address: "localhost" }));
+		relay.silenceAddress("localhost");
+		return phone;
+	}
+
+	it("connects without waiting for one that does not answer", async () => {
+		const phone = await startPhoneWithSilentFirstAddress();
+
+		await phone.hostConnection.reconnect();
+
+		expect(phone.hostConnection.state.getValue()).toMatchObject({
+			status: "connected",
+			address: "127.0.0.1",
+		});
+	});
+
+	it("stores the one that answered", async () => {
+		const phone = await startPhoneWithSilentFirstAddress();
+
+		await phone.hostConnection.reconnect();
+
+		await waitForAssertion(() => expect(getHostPairing(phone.database.store).address).toBe("127.0.0.1"));
+	});
+
 	it("keeps one working socket when all of them answer", async () => {
 		const phone = await startPairedPhone(await startDesktop());
 		await addCustomAddress(phone.database, "localhost");

@@ -1,6 +1,7 @@
 import { createHash } from "node:crypto";
 import { fetchHostIdentity } from "@amble/core/connection/pair-with-host";
 import { formatFingerprint } from "@amble/core/connection/pairing-payload";
+import { waitUntil } from "../support/wait-until";
 import {
 	completeTurn,
 	startDesktop,
@@ -9,6 +10,7 @@ import {
 	waitForAssertion,
 	waitForConnectionStatus,
 } from "./support/fixtures";
+import { startRelay } from "./support/relay";
 
 function getWrongCode(code) {
 	return String((Number(code) + 1) % 1_000_000).padStart(6, "0");
@@ -97,6 +99,59 @@ describe("pairing", () => {
 			reason: "unreachable",
 		});
 		expect(desktop.app.pairing.state.getValue()).toEqual({ status: "expired" });
+	});
+});
+
+describe("pairing again", () => {
+	it("keeps the new pairing when the old token is refused before the new one is stored", async () => {
+		const desktop = await startDesktop();
+		const relay = await startRelay(desktop.port);
+		const phone = await startPairedPhone(desktop, relay.port);
+		const { setSecret } = phone.storage.secretStorage;
+		jest.spyOn(phone.storage.secretStorage, "setSecret").mockImplementation(async (name, value) => {
+			const countRefusals = () => relay.getRecordedText().split("Connection refused").length;
+			const previousRefusalCount = countRefusals();
+			void phone.hostConnection.reconnect();
+			await setSecret(name, value);
+			await waitUntil(() => countRefusals() > previousRefusalCount);
+			// This round trip ends after the phone has read the refusal.
+			await fetchHostIdentity({ address: "127.0.0.1", port: relay.port });
+		});
+
+		await phone.pairHost({ ...desktop.issuePairingPayload(), port: relay.port });
+
+		expect(phone.hostConnection.state.getValue().status).toBe("connected");
+	});
+
+	it("keeps the first desktop's pairing when the phone cannot store the second", async () => {
+		const phone = await startPairedPhone(await startDesktop());
+		phone.storage.keyValueStorage.failWritesAfter(0);
+
+		await phone.pairHost((await startDesktop()).issuePairingPayload());
+		await phone.hostConnection.reconnect();
+
+		expect(phone.hostConnection.state.getValue().status).toBe("connected");
+	});
+});
+
+describe("unpairing", () => {
+	it("deletes the device token", async () => {
+		const phone = await startPairedPhone(await startDesktop());
+
+		await phone.unpairHost();
+
+		expect([...phone.storage.secretStorage.secrets.keys()]).toEqual(["storage-key"]);
+	});
+
+	it("disconnects although the device token cannot be deleted", async () => {
+		const phone = await startPairedPhone(await startDesktop());
+		jest
+			.spyOn(phone.storage.secretStorage, "deleteSecret")
+			.mockRejectedValue(new Error("Keychain is locked"));
+
+		await phone.unpairHost().catch(() => undefined);
+
+		expect(phone.hostConnection.state.getValue()).toEqual({ status: "notPaired" });
 	});
 });
 

@@ -195,6 +195,16 @@ describe("a runner token", () => {
 		expect(app.runner.state.getValue().tokenLast4).toBe(tokenLast4);
 	});
 
+	it("stays in use when its replacement cannot be stored", async () => {
+		const { app, storage } = await startDesktopWithRunner("alternative");
+		await app.runner.setToken("earlier-token");
+		storage.keyValueStorage.failWritesAfter(0);
+
+		await app.runner.setToken("later-token").catch(() => undefined);
+
+		expect([...storage.secretStorage.secrets.values()]).toContain("earlier-token");
+	});
+
 	it.each(["two words", "line\nbreak", "••••k3Fz"])("of %j is refused", async (token) => {
 		const { app } = await startDesktopWithRunner("alternative");
 

@@ -3,10 +3,11 @@ import { homedir } from "node:os";
 import { resolve } from "node:path";
 import { parseArgs } from "node:util";
 import { parseHostAddress, parsePort } from "@amble/core/connection/host-address";
+import { parseModelName } from "@amble/core/providers/model-name";
 import type { RunnerKind } from "@amble/core/providers/provider-ids";
 import envPaths from "env-paths";
 import type { LaunchSettings } from "./desktop-app";
-import { parseModelName, parseRunnerToken } from "./runners/runner-config";
+import { parseRunnerToken } from "./runners/runner-config";
 import { normalizeRunnerUrl } from "./runners/runner-url";
 
 export const USAGE = `Usage: npm run desktop -- [options]

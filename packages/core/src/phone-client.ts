@@ -1,8 +1,7 @@
 import { type ChatService, createChatService } from "./chat/chat-service";
 import { createReplyGenerator } from "./chat/reply-generator";
 import { createHostConnection, type HostConnection } from "./connection/host-connection";
-import { deleteHostPairing } from "./connection/host-pairing";
-import { type PairingResult, pairWithHost } from "./connection/pair-with-host";
+import type { PairingResult } from "./connection/pair-with-host";
 import type { PairingPayload } from "./connection/pairing-payload";
 import type { CloudProviders } from "./providers/cloud/cloud-provider";
 import { createHostReplies } from "./providers/host-replies";
@@ -102,19 +101,17 @@ export function startPhoneClient(database: Database, services: PhoneClientServic
 			return onDeviceModel.downloadModel().finally(refreshOnDeviceAvailability);
 		},
 		async pairHost(payload) {
-			const result = await pairWithHost(database, payload, services.deviceName);
+			const result = await hostConnection.pairHost(payload, services.deviceName);
 			if (result.status === "failed") return result;
 			// The pairing is stored. A failed write here only leaves the default provider unset.
 			await enableProvider(database, "desktopHost").catch(() => undefined);
-			const firstConnection = hostConnection.reconnect();
 			selectProvider(database.store, "desktopHost");
-			await firstConnection;
+			await hostConnection.checkConnection();
 			return result;
 		},
 		async unpairHost() {
 			await disableProvider(database, "desktopHost");
-			await deleteHostPairing(database);
-			await hostConnection.reconnect();
+			await hostConnection.unpairHost();
 		},
 		async close() {
 			for (const unsubscribe of subscriptions) unsubscribe();

@@ -10,6 +10,11 @@ export async function startRelay(hostPort: number) {
 	const messages: Buffer[] = [];
 	const hostSockets: WebSocket[] = [];
 	let isBlocked = false;
+	let silentAddress: string | undefined;
+
+	function verifyClient({ req }, answerUpgrade: (isAccepted: boolean) => void) {
+		if (req.headers.host !== `${silentAddress}:${listener.port}`) answerUpgrade(!isBlocked);
+	}
 
 	function forwardMessages(source: WebSocket, destination: WebSocket, opening: Promise<unknown>) {
 		source.on("message", (data: Buffer, isBinary: boolean) => {
@@ -20,7 +25,7 @@ export async function startRelay(hostPort: number) {
 		source.on("close", () => destination.terminate());
 	}
 
-	new WebSocketServer({ server, verifyClient: () => !isBlocked }).on("connection", (phoneSocket, request) => {
+	new WebSocketServer({ server, verifyClient }).on("connection", (phoneSocket, request) => {
 		const hostSocket = new WebSocket(`ws://127.0.0.1:${hostPort}${request.url}`);
 		hostSockets.push(hostSocket);
 		const opening = once(hostSocket, "open").catch(() => undefined);
@@ -34,6 +39,10 @@ export async function startRelay(hostPort: number) {
 		getRecordedText: () => Buffer.concat(messages).toString("latin1"),
 		pauseReadingFromHost() {
 			for (const hostSocket of hostSockets) hostSocket.pause();
+		},
+		/** Never answers a connection that names `address` as its host. */
+		silenceAddress(address: string) {
+			silentAddress = address;
 		},
 		blockTraffic() {
 			isBlocked = true;

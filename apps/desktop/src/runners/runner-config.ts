@@ -1,8 +1,8 @@
-import { MAX_MODEL_NAME_LENGTH } from "@amble/core/limits";
 import type { RunnerKind } from "@amble/core/providers/provider-ids";
 import type { Database } from "@amble/core/store/database";
 import { type AppStore, findRow, type TableRow } from "@amble/core/store/schema";
 import { getRunnerTokenSecretName } from "@amble/core/store/secret-names";
+import { replaceSecret } from "@amble/core/utilities/replace-secret";
 import type { RunnerState } from "./runner-state";
 import { getDefaultRunnerUrl, normalizeRunnerUrl } from "./runner-url";
 
@@ -47,20 +47,12 @@ export function parseRunnerToken(input: string): string | undefined {
 	return TOKEN_PATTERN.test(token) ? token : undefined;
 }
 
-export function parseModelName(input: string): string {
-	const model = input.trim();
-	if (model.length <= MAX_MODEL_NAME_LENGTH) return model;
-	throw new RangeError(
-		`model must have at most ${MAX_MODEL_NAME_LENGTH} characters, received ${model.length}`,
-	);
-}
-
-async function saveRunnerToken(database: Database, token: string): Promise<void> {
+function saveRunnerToken(database: Database, token: string): Promise<void> {
 	const secretName = getRunnerTokenSecretName(database.store.getValue("runner"));
 	const shownSuffix = token.length < MIN_PARTLY_SHOWN_TOKEN_LENGTH ? "" : token.slice(-4);
-	if (token) await database.secretStorage.setSecret(secretName, token);
-	else await database.secretStorage.deleteSecret(secretName);
-	await updateRunnerConfig(database, { tokenLast4: token ? shownSuffix : undefined });
+	return replaceSecret(database.secretStorage, secretName, token, () =>
+		updateRunnerConfig(database, { tokenLast4: token ? shownSuffix : undefined }),
+	);
 }
 
 /** Selects `runner` first. The other changes apply to the selected runner. */

@@ -1,17 +1,12 @@
 import { ChatError, type ChatErrorCode } from "@amble/core/chat/chat-error";
+import { parseModelName } from "@amble/core/providers/model-name";
 import type { RunnerKind } from "@amble/core/providers/provider-ids";
 import type { Database } from "@amble/core/store/database";
 import { createObservable, type Observable } from "@amble/core/utilities/observable";
 import { createTaskQueue } from "@amble/core/utilities/task-queue";
 import { publishIfChanged } from "../publish-if-changed";
 import type { RunnerClient, RunnerEndpoint } from "./runner-client";
-import {
-	getRunnerConfig,
-	parseModelName,
-	parseRunnerToken,
-	type RunnerChanges,
-	saveRunnerChanges,
-} from "./runner-config";
+import { getRunnerConfig, parseRunnerToken, type RunnerChanges, saveRunnerChanges } from "./runner-config";
 import { openRunnerConnection, type RunnerHealth } from "./runner-connection";
 import { findListedModel, type RunnerState } from "./runner-state";
 import { normalizeRunnerUrl } from "./runner-url";

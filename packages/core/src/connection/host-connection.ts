@@ -2,9 +2,12 @@ import type { Database } from "../store/database";
 import { DEVICE_TOKEN_SECRET_NAME } from "../store/secret-names";
 import { createEmitter, type Unsubscribe } from "../utilities/emitter";
 import { createObservable, type Observable } from "../utilities/observable";
+import { createTaskQueue } from "../utilities/task-queue";
 import { type ConnectResult, connectToHost, type EstablishedConnection, pingHost } from "./connect-to-host";
 import type { HostStatus } from "./events";
 import { deleteHostPairing, getHostPairing, type HostPairing, updateHostPairing } from "./host-pairing";
+import { type PairingResult, pairWithHost } from "./pair-with-host";
+import type { PairingPayload } from "./pairing-payload";
 import type { SecureChannel } from "./secure-channel";
 
 const PING_INTERVAL_MS = 10_000;
@@ -24,17 +27,24 @@ export interface HostConnection {
 	checkConnection(): Promise<void>;
 	/** Discards the open connection or running attempt and connects with the stored pairing. */
 	reconnect(): Promise<void>;
+	/** On success, replaces any earlier pairing and starts to connect. */
+	pairHost(payload: PairingPayload, deviceName: string): Promise<PairingResult>;
+	unpairHost(): Promise<void>;
 	close(): void;
 }
 
 export function createHostConnection(database: Database, isOnline: Observable<boolean>): HostConnection {
 	const state = createObservable<HostConnectionState>({ status: "notPaired" });
 	const connections = createEmitter<SecureChannel>();
+	/** Pairing again invalidates the old token, whose 401 must not delete the new pairing. */
+	const enqueuePairingChange = createTaskQueue();
 	/** Identifies the latest attempt. A callback of an earlier attempt does nothing. */
 	let latestAttemptId = 0;
-	let latestAttempt = Promise.resolve();
+	/** Undefined during the backoff. */
+	let latestAttempt: Promise<void> | undefined;
 	let failureCount = 0;
 	let isClosed = false;
+	/** Schedules the next ping or the next attempt. */
 	let timer: ReturnType<typeof setTimeout> | undefined;
 
 	function cancelAttempt(): void {
@@ -48,6 +58,7 @@ export function createHostConnection(database: Database, isOnline: Observable<bo
 		clearTimeout(timer);
 		const delayMs = Math.min(MAX_RETRY_DELAY_MS, MIN_RETRY_DELAY_MS * 2 ** failureCount);
 		failureCount += 1;
+		latestAttempt = undefined;
 		timer = setTimeout(() => startAttempt(status), delayMs);
 		state.setValue({ status });
 	}
@@ -91,6 +102,13 @@ export function createHostConnection(database: Database, isOnline: Observable<bo
 		return connectToHost(pairing, deviceToken, database.getRandomBytes);
 	}
 
+	async function handleRefusedToken(attemptId: number): Promise<void> {
+		if (attemptId !== latestAttemptId) return;
+		// After a failed write the next attempt receives the same 401.
+		await deleteHostPairing(database).catch(() => undefined);
+		if (attemptId === latestAttemptId) state.setValue({ status: "notPaired" });
+	}
+
 	async function runAttempt(pairing: HostPairing, attemptId: number): Promise<void> {
 		const result = await connectWithStoredToken(pairing);
 		if (attemptId !== latestAttemptId) {
@@ -98,9 +116,7 @@ export function createHostConnection(database: Database, isOnline: Observable<bo
 		} else if (result.status === "connected" && !result.channel.isClosed()) {
 			adoptConnection(result, attemptId);
 		} else if (result.status === "unauthorized") {
-			// After a failed write the next launch receives the same 401.
-			await deleteHostPairing(database).catch(() => undefined);
-			if (attemptId === latestAttemptId) state.setValue({ status: "notPaired" });
+			await enqueuePairingChange(() => handleRefusedToken(attemptId));
 		} else {
 			scheduleRetry("unreachable");
 		}
@@ -109,7 +125,6 @@ export function createHostConnection(database: Database, isOnline: Observable<bo
 	/** An automatic retry keeps the status `unreachable`, so that the screen does not alternate. */
 	function startAttempt(statusDuringAttempt: "connecting" | "unreachable"): Promise<void> {
 		cancelAttempt();
-		timer = undefined;
 		const pairing = isClosed ? undefined : getHostPairing(database.store);
 		latestAttempt = pairing ? runAttempt(pairing, latestAttemptId) : Promise.resolve();
 		state.setValue({ status: pairing ? statusDuringAttempt : "notPaired" });
@@ -127,10 +142,17 @@ export function createHostConnection(database: Database, isOnline: Observable<bo
 		reconnect,
 		async checkConnection() {
 			const currentState = state.getValue();
-			const isAttemptRunning = currentState.status === "connecting" && timer === undefined;
 			if (currentState.status === "connected") await pingHost(currentState.channel);
-			else await (isAttemptRunning ? latestAttempt : reconnect());
+			else if (currentState.status === "connecting" && latestAttempt) await latestAttempt;
+			else await reconnect();
 		},
+		pairHost: (payload, deviceName) =>
+			enqueuePairingChange(async () => {
+				const result = await pairWithHost(database, payload, deviceName);
+				if (result.status === "paired") void reconnect();
+				return result;
+			}),
+		unpairHost: () => enqueuePairingChange(() => deleteHostPairing(database)).finally(reconnect),
 		close() {
 			isClosed = true;
 			cancelAttempt();

@@ -1,6 +1,7 @@
 import type { Database } from "../store/database";
 import type { AppStore, TableRow } from "../store/schema";
 import { DEVICE_TOKEN_SECRET_NAME } from "../store/secret-names";
+import { replaceSecret } from "../utilities/replace-secret";
 
 export interface HostPairing extends Omit<TableRow<"hostPairings">, "addresses" | "customAddresses"> {
 	hostId: string;
@@ -28,13 +29,14 @@ export function listHostAddresses({ address, addresses, customAddresses }: HostP
 }
 
 /** Replaces any earlier pairing. */
-export async function saveHostPairing(
+export function saveHostPairing(
 	database: Database,
 	{ hostId, ...row }: HostPairing,
 	deviceToken: string,
 ): Promise<void> {
-	await database.secretStorage.setSecret(DEVICE_TOKEN_SECRET_NAME, deviceToken);
-	await database.updateTable("hostPairings", (store) => store.setTable("hostPairings", { [hostId]: row }));
+	return replaceSecret(database.secretStorage, DEVICE_TOKEN_SECRET_NAME, deviceToken, () =>
+		database.updateTable("hostPairings", (store) => store.setTable("hostPairings", { [hostId]: row })),
+	);
 }
 
 /** Does nothing if the phone is not paired. */

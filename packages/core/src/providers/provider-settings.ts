@@ -1,6 +1,6 @@
-import { MAX_MODEL_NAME_LENGTH } from "../limits";
 import type { Database } from "../store/database";
 import { type AppStore, findRow, type TableRow } from "../store/schema";
+import { parseModelName } from "./model-name";
 import { getProviderKind, PROVIDER_IDS, PROVIDER_NAMES, type ProviderId } from "./provider-ids";
 
 function updateProvider(
@@ -48,7 +48,7 @@ export async function enableProvider(database: Database, providerId: ProviderId)
 	if (!getCurrentProviderId(database.store)) selectProvider(database.store, providerId);
 }
 
-/** Selects no other provider in its place: only the user decides where prompts go. */
+/** Selects no replacement: only the user decides where prompts go. */
 export async function disableProvider(database: Database, providerId: ProviderId): Promise<void> {
 	await database.updateTable("providers", (store) =>
 		updateProvider(store, providerId, { enabled: false, isDefault: false }),
@@ -67,11 +67,6 @@ export async function setProviderModel(
 	providerId: ProviderId,
 	input: string,
 ): Promise<void> {
-	const model = input.trim();
-	if (model.length > MAX_MODEL_NAME_LENGTH) {
-		throw new RangeError(
-			`model must have at most ${MAX_MODEL_NAME_LENGTH} characters, received ${model.length}`,
-		);
-	}
+	const model = parseModelName(input);
 	await database.updateTable("providers", (store) => updateProvider(store, providerId, { model }));
 }

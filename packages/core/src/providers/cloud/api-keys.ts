@@ -2,6 +2,7 @@ import { ChatError, type ChatErrorCode, getChatErrorCode, mapStorageError } from
 import type { Database } from "../../store/database";
 import { findRow } from "../../store/schema";
 import { getApiKeySecretName } from "../../store/secret-names";
+import { replaceSecret } from "../../utilities/replace-secret";
 import type { CloudVendor } from "../provider-ids";
 import { disableProvider, enableProvider, getSelectedModel } from "../provider-settings";
 import type { CloudProvider } from "./cloud-provider";
@@ -16,19 +17,9 @@ export async function readApiKey({ secretStorage }: Database, vendor: CloudVendo
 
 /** Adds or replaces a key, as returned by `parseApiKey`. The store receives only its last 4 characters. */
 export async function saveApiKey(database: Database, vendor: CloudVendor, apiKey: string): Promise<void> {
-	const { secretStorage } = database;
-	const secretName = getApiKeySecretName(vendor);
-	const previousKey = await secretStorage.getSecret(secretName).catch(() => null);
-	await secretStorage.setSecret(secretName, apiKey);
-	try {
-		await database.saveRow("apiKeyRefs", vendor, { last4: apiKey.slice(-4) });
-	} catch (error) {
-		// Requests must use the key that the screens show.
-		await (previousKey
-			? secretStorage.setSecret(secretName, previousKey)
-			: secretStorage.deleteSecret(secretName));
-		throw error;
-	}
+	await replaceSecret(database.secretStorage, getApiKeySecretName(vendor), apiKey, () =>
+		database.saveRow("apiKeyRefs", vendor, { last4: apiKey.slice(-4) }),
+	);
 	await enableProvider(database, vendor);
 }
 
