@@ -1,5 +1,5 @@
 import { deleteMessage } from "@amble/core/conversations/actions";
-import { setProviderModel } from "@amble/core/providers/provider-settings";
+import { selectProvider, setProviderModel } from "@amble/core/providers/provider-settings";
 import { readMessageTexts } from "../support/test-rows";
 import { waitUntil } from "../support/wait-until";
 import {
@@ -73,6 +73,13 @@ describe("a phone's message", () => {
 		expect(await completeTurn(phone)).toMatchObject({ status: "error", errorCode: "storage_failed" });
 	});
 
+	it("is stopped by a change of provider while it is being stored", async () => {
+		const phone = await startPairedPhone(await startDesktop());
+		phone.database.history.subscribe(() => selectProvider(phone.database.store, "onDevice"));
+
+		expect(await completeTurn(phone)).toMatchObject({ status: "stopped" });
+	});
+
 	it("receives a reply of 100,000 three-byte characters", async () => {
 		const desktop = await startDesktop({ reply: Array(100).fill("語".repeat(1_000)) });
 
@@ -117,6 +124,14 @@ describe("a running reply", () => {
 			status: "stopped",
 			text: FIRST_20_TOKENS,
 		});
+	});
+
+	it("is stopped on the desktop when the phone changes its provider", async () => {
+		const { desktop, phone, replyId } = await startPausedReply();
+
+		selectProvider(phone.database.store, "onDevice");
+
+		expect(await waitForFinalReply(desktop.app, replyId)).toMatchObject({ status: "stopped" });
 	});
 
 	it("ends on the phone after the desktop's Stop", async () => {

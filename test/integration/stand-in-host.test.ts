@@ -26,7 +26,6 @@ describe("the phone client against the stand-in host", () => {
 		await completeTurn(phone, "Hello", { onProgress: ({ text }) => texts.add(text) });
 
 		expect([...texts]).toEqual([
-			"",
 			"This",
 			"This is",
 			"This is a",

@@ -18,11 +18,13 @@ async function createChat(texts = ["Q1", "A1", "Q2", "A2"], messageFields = {}) 
 		}),
 		getPreparationModel: jest.fn(() => "demo"),
 		prepareReply: jest.fn(),
+		stopReply: jest.fn(),
 	};
 	return {
 		services,
 		database,
 		backend,
+		startReply,
 		conversationId,
 		chat: createChatService(database, backend),
 		messageIds: (await readMessages(database, conversationId)).map(({ id }) => id),
@@ -95,6 +97,34 @@ describe("sendMessage", () => {
 
 		await expect(chat.sendMessage(conversationId, "Q3")).rejects.toMatchObject({ code: "storage_failed" });
 	});
+
+	it("leaves no draft on a full disk", async () => {
+		const { chat, services, database, conversationId } = await createChat();
+		services.keyValueStorage.failWritesAfter(0);
+
+		await chat.sendMessage(conversationId, "Q3").catch(() => undefined);
+
+		expect(database.store.getRowIds("drafts")).toEqual([]);
+	});
+
+	it("has a streaming draft as soon as the pending reply is stored", async () => {
+		const { chat, database, conversationId } = await createChat();
+		const drafts = [];
+		database.history.subscribe(() => drafts.push(...Object.values(database.store.getTable("drafts"))));
+
+		await chat.sendMessage(conversationId, "Q3");
+
+		expect(drafts).toEqual([{ conversationId, text: "", status: "streaming" }]);
+	});
+
+	it("keeps a four-digit year after a message with the latest possible time", async () => {
+		const createdAt = "9999-12-31T23:59:59.999Z";
+		const { chat, conversationId, startReply } = await createChat(["Q1", "A1"], { createdAt });
+
+		await chat.sendMessage(conversationId, "Q2");
+
+		expect(startReply.mock.lastCall[0].reply.createdAt).toBe("9999-12-31T23:59:59.999Z");
+	});
 });
 
 describe("retryMessage", () => {
@@ -113,6 +143,14 @@ describe("retryMessage", () => {
 		const { chat, conversationId, messageIds, getContext } = await createChat();
 
 		await chat.retryMessage(conversationId, messageIds[1]);
+
+		expect(getContext().messages).toEqual([{ role: "user", text: "Q1" }]);
+	});
+
+	it("sends an imported question that has the status error", async () => {
+		const { chat, conversationId, messageIds, getContext } = await createChat(["Q1"], { status: "error" });
+
+		await chat.retryMessage(conversationId, messageIds[0]);
 
 		expect(getContext().messages).toEqual([{ role: "user", text: "Q1" }]);
 	});
@@ -142,6 +180,30 @@ describe("editMessage", () => {
 		await chat.editMessage(conversationId, messageIds[2], "Edited");
 
 		expect(getContext().messages.map(({ text }) => text)).toEqual(["Q1", "A1", "Edited"]);
+	});
+
+	it("starts the reply if the disk becomes full after the new question is stored", async () => {
+		const { chat, services, database, conversationId, messageIds, startReply } = await createChat();
+		database.history.subscribe(() => services.keyValueStorage.failWritesAfter(0));
+
+		await chat.editMessage(conversationId, messageIds[2], "Edited");
+
+		expect(startReply).toHaveBeenCalledTimes(1);
+	});
+});
+
+describe("stopReplies", () => {
+	it("stops a reply that is still being stored, once it has started", async () => {
+		const { chat, backend, database, conversationId, startReply } = await createChat();
+		const callNames = [];
+		startReply.mockImplementation(() => callNames.push("startReply"));
+		backend.stopReply.mockImplementation(() => callNames.push("stopReply"));
+		database.history.subscribe(() => chat.stopReplies(conversationId));
+
+		await chat.sendMessage(conversationId, "Q3");
+		await flushPromises();
+
+		expect(callNames).toEqual(["startReply", "stopReply"]);
 	});
 });
 

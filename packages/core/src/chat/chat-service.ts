@@ -2,14 +2,14 @@ import { createConversationRow } from "../conversations/actions";
 import { findSortedIndex, getNextTimestamp } from "../conversations/ordering";
 import { MAX_MESSAGE_LENGTH } from "../limits";
 import type { Database } from "../store/database";
-import { createMessageTombstone, type Message } from "../store/entities";
+import { createMessageTombstone, type Message, type Row } from "../store/entities";
 import type { ConversationSnapshot } from "../store/history";
 import { createTaskQueue } from "../utilities/task-queue";
 import { countCharacters } from "../utilities/text";
 import type { ChatBackend, ReplyTarget } from "./chat-backend";
 import { ChatError, mapStorageError } from "./chat-error";
 import { buildContext } from "./context";
-import { listStreamingReplyIds } from "./drafts";
+import { listStreamingReplyIds, setDraft } from "./drafts";
 import { type ReplyProgress, watchReplyProgress } from "./reply-progress";
 import { buildSystemPrompt } from "./system-prompt";
 
@@ -45,6 +45,13 @@ export interface ChatService {
 	cancelPreparation(): void;
 }
 
+interface TurnContent {
+	snapshot: ConversationSnapshot;
+	earlierMessages: Message[];
+	question: Message;
+	replacedMessages: Message[];
+}
+
 function normalizeMessageText(input: string): string {
 	const text = input.replace(/\r\n?/g, "\n").trim();
 	if (text === "") throw new ChatError("message_empty");
@@ -56,6 +63,7 @@ export function createChatService(database: Database, backend: ChatBackend): Cha
 	const { history, store } = database;
 	// Each turn reads the messages that the previous turn stored.
 	const enqueueTurn = createTaskQueue();
+	let unstartedReplyId: string | undefined;
 
 	function getSystemPrompt(isSpoken = false): string {
 		return buildSystemPrompt(store.getValue("instructions"), isSpoken);
@@ -75,16 +83,20 @@ export function createChatService(database: Database, backend: ChatBackend): Cha
 		};
 	}
 
-	async function requestReply(
-		target: ReplyTarget,
-		turn: {
-			snapshot: ConversationSnapshot;
-			earlierMessages: Message[];
-			question: Message;
-			replacedMessages: Message[];
-		},
-		options: TurnOptions,
-	): Promise<Turn> {
+	async function storeTurn(rows: Row[], reply: Message, replacedMessages: Message[]): Promise<void> {
+		// Without a draft, the pending row would show as interrupted until the reply starts.
+		setDraft(store, reply, "streaming");
+		try {
+			await history.mergeRows([...rows, reply], "local");
+		} catch {
+			store.delRow("drafts", reply.id);
+			throw new ChatError("storage_failed");
+		}
+		// The tombstones come second, so that a crash or a failed write leaves both turns instead of neither.
+		await history.mergeRows(replacedMessages.map(createMessageTombstone), "local").catch(() => undefined);
+	}
+
+	async function requestReply(target: ReplyTarget, turn: TurnContent, options: TurnOptions): Promise<Turn> {
 		const { snapshot, earlierMessages, question, replacedMessages } = turn;
 		const { conversationId, createdAt, id: replyToId } = question;
 		const rows = [snapshot.conversation ?? createConversationRow(database, conversationId), question];
@@ -96,9 +108,9 @@ export function createChatService(database: Database, backend: ChatBackend): Cha
 			createdAt,
 			replyToId,
 		});
-		// The replacement is durable before the tombstones, so that a crash between them loses no text.
-		await mapStorageError(history.mergeRows([...rows, reply], "local"));
-		await mapStorageError(history.mergeRows(replacedMessages.map(createMessageTombstone), "local"));
+		unstartedReplyId = reply.id;
+		await storeTurn(rows, reply, replacedMessages);
+		unstartedReplyId = undefined;
 
 		if (options.onProgress) watchReplyProgress(database, reply.id, options.onProgress);
 		const system = getSystemPrompt(options.isSpoken);
@@ -165,7 +177,10 @@ export function createChatService(database: Database, backend: ChatBackend): Cha
 		retryMessage: (conversationId, messageId, options = {}) =>
 			enqueueTurn(() => retryQuestion(conversationId, messageId, options)),
 		stopReplies(conversationId) {
-			for (const replyId of listStreamingReplyIds(store, conversationId)) backend.stopReply(replyId);
+			for (const replyId of listStreamingReplyIds(store, conversationId)) {
+				if (replyId === unstartedReplyId) void enqueueTurn(async () => backend.stopReply(replyId));
+				else backend.stopReply(replyId);
+			}
 		},
 		prepareReply(conversationId, { isSpoken, expectedText } = {}) {
 			// Preparation is optional. The real request reports any error that it would meet.

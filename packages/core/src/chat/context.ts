@@ -20,8 +20,8 @@ export type ContextMessage = z.infer<typeof contextMessageSchema>;
 export type ChatContext = z.infer<typeof chatContextSchema>;
 
 /**
- * Returns the last 30 messages or `maxTokenCount` estimated tokens, whichever is smaller, without failed and
- * blank messages. The newest message is always included, and is cut only if it alone exceeds the limit.
+ * Returns the last 30 messages or `maxTokenCount` estimated tokens, whichever is smaller, without failed replies
+ * and blank messages. The newest message is always included, and is cut only if it alone exceeds the limit.
  */
 export function buildContext(
 	messages: readonly Pick<Message, "role" | "text" | "status">[],
@@ -31,7 +31,8 @@ export function buildContext(
 	const contextMessages: ContextMessage[] = [];
 	let remainingLength = maxTokenCount * CHARACTERS_PER_TOKEN;
 	for (const { role, text, status } of [...messages].reverse()) {
-		if (role === "system" || status === "error" || text.trim() === "") continue;
+		const isFailedReply = role === "assistant" && status === "error";
+		if (role === "system" || isFailedReply || text.trim() === "") continue;
 		if (contextMessages.length === MAX_CONTEXT_MESSAGE_COUNT) break;
 		if (contextMessages.length > 0 && text.length > remainingLength) break;
 		contextMessages.unshift({ role, text: text.slice(0, remainingLength) });

@@ -18,6 +18,7 @@ export interface ReplyGenerator {
 	startReply(reply: Message, context: ChatContext, provider: ChatProvider): void;
 	/** Keeps the partial text. Does nothing if the reply is not running. */
 	stopReply(replyId: string): void;
+	isReplyRunning(replyId: string): boolean;
 	/** Returns the whole text of each running reply as one token. */
 	listRunningReplies(): ReplyToken[];
 	subscribe(listener: (event: ReplyEvent) => void): Unsubscribe;
@@ -114,6 +115,7 @@ export function createReplyGenerator(database: Database): ReplyGenerator {
 			);
 		},
 		stopReply,
+		isReplyRunning: (replyId) => generations.has(replyId),
 		listRunningReplies: () =>
 			[...generations.values()].map(({ reply }) => ({
 				messageId: reply.id,

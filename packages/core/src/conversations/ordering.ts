@@ -1,5 +1,8 @@
 import type { Message } from "../store/entities";
 
+/** A later time has a six-digit year, which is invalid on the wire. */
+const MAX_TIMESTAMP_MS = Date.parse("9999-12-31T23:59:59.999Z");
+
 function compareStrings(left: string, right: string): number {
 	if (left === right) return 0;
 	return left < right ? -1 : 1;
@@ -32,5 +35,5 @@ export function findSortedIndex(sortedMessages: readonly Message[], message: Mes
 export function getNextTimestamp(sortedMessages: readonly Message[], nowMs: number): string {
 	const lastMessage = sortedMessages.at(-1);
 	const earliestMs = lastMessage ? Date.parse(lastMessage.createdAt) + 1 : nowMs;
-	return new Date(Math.max(nowMs, earliestMs)).toISOString();
+	return new Date(Math.min(Math.max(nowMs, earliestMs), MAX_TIMESTAMP_MS)).toISOString();
 }

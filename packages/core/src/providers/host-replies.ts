@@ -1,12 +1,13 @@
+import type { ChatErrorCode } from "../chat/chat-error";
 import { getDraftText, type ReplyOutcome, setDraft } from "../chat/drafts";
 import { applyTextUpdate } from "../chat/reasoning-filter";
 import { saveFinalReply } from "../chat/save-final-reply";
 import type { ReplyRequest, ReplyToken } from "../connection/events";
-import type { HostConnection } from "../connection/host-connection";
+import type { HostConnection, HostConnectionState } from "../connection/host-connection";
 import type { SecureChannel } from "../connection/secure-channel";
 import { STREAM_TIMEOUT_MS } from "../limits";
 import type { Database } from "../store/database";
-import { isMessage, type Message } from "../store/entities";
+import { isMessage, type Message, type Row } from "../store/entities";
 
 /** The phone's side of the replies that the desktop host generates, for this phone or for another device. */
 export interface HostReplies {
@@ -34,14 +35,12 @@ export function createHostReplies(database: Database, hostConnection: HostConnec
 	let currentChannel: SecureChannel | undefined;
 
 	function trackReply(reply: Pick<Message, "id" | "conversationId" | "text">, request?: ReplyRequest): void {
-		const previous = untrackReply(reply.id);
-		const timer = setTimeout(() => {
-			void endReply(reply.id, {
-				status: "error",
-				errorCode: currentChannel ? "stream_timeout" : "host_unreachable",
-			});
-		}, STREAM_TIMEOUT_MS);
-		trackedReplies.set(reply.id, { request: request ?? previous?.request, timer });
+		const previousRequest = untrackReply(reply.id)?.request;
+		const timer = setTimeout(
+			() => failReply(reply.id, currentChannel ? "stream_timeout" : "host_unreachable"),
+			STREAM_TIMEOUT_MS,
+		);
+		trackedReplies.set(reply.id, { request: request ?? previousRequest, timer });
 		setDraft(store, reply, "streaming");
 	}
 
@@ -56,16 +55,21 @@ export function createHostReplies(database: Database, hostConnection: HostConnec
 		if (untrackReply(replyId)) store.delRow("drafts", replyId);
 	}
 
-	/** Stores a provisional outcome. A higher-ranked row from the host replaces it. */
-	async function endReply(replyId: string, outcome: ReplyOutcome): Promise<void> {
-		const reply = trackedReplies.get(replyId)?.request?.reply;
-		if (!reply) return discardReply(replyId);
-		untrackReply(replyId);
-		await saveFinalReply(
-			database,
-			{ ...reply, ...outcome, text: getDraftText(store, replyId).trimEnd() },
-			"local",
-		);
+	/** Stores a provisional outcome if this phone asked. A higher-ranked row from the host replaces it. */
+	function endReply(replyId: string, outcome: ReplyOutcome): void {
+		const reply = untrackReply(replyId)?.request?.reply;
+		const text = getDraftText(store, replyId).trimEnd();
+		if (reply) void saveFinalReply(database, { ...reply, ...outcome, text }, "local");
+		else store.delRow("drafts", replyId);
+	}
+
+	function failReply(replyId: string, errorCode: ChatErrorCode): void {
+		endReply(replyId, { status: "error", errorCode });
+	}
+
+	/** True if the connection dropped during the reply. The host may still be generating it. */
+	function isInterrupted(replyId: string): boolean {
+		return store.getCell("drafts", replyId, "status") === "interrupted";
 	}
 
 	function sendStop(replyId: string): void {
@@ -76,14 +80,18 @@ export function createHostReplies(database: Database, hostConnection: HostConnec
 	function stopReply(replyId: string): void {
 		const trackedReply = trackedReplies.get(replyId);
 		if (trackedReply) sendStop(replyId);
-		if (trackedReply?.request) void endReply(replyId, { status: "stopped" });
+		if (trackedReply?.request) endReply(replyId, { status: "stopped" });
 	}
 
 	function handleToken(token: ReplyToken): void {
 		const { messageId, conversationId } = token;
 		const previousText = getDraftText(store, messageId);
-		if (stoppedReplyIds.has(messageId) || token.offset > previousText.length) return;
-		trackReply({ id: messageId, conversationId, text: applyTextUpdate(previousText, token) });
+		if (stoppedReplyIds.has(messageId)) {
+			// The first `chat:stop` can be lost with its connection.
+			sendStop(messageId);
+		} else if (token.offset <= previousText.length) {
+			trackReply({ id: messageId, conversationId, text: applyTextUpdate(previousText, token) });
+		}
 	}
 
 	function handleFinalReply({ message }: { message: Message }): void {
@@ -92,35 +100,33 @@ export function createHostReplies(database: Database, hostConnection: HostConnec
 		void saveFinalReply(database, message, "peer");
 	}
 
-	async function failUnlessConnected(replyId: string): Promise<void> {
-		await hostConnection.checkConnection();
-		const { status } = hostConnection.state.getValue();
-		if (status === "notPaired") await endReply(replyId, { status: "error", errorCode: "host_not_paired" });
-		if (status === "unreachable") await endReply(replyId, { status: "error", errorCode: "host_unreachable" });
+	function handleStoredRow(row: Row): void {
+		if (!isMessage(row) || !trackedReplies.has(row.id)) return;
+		if (row.deleted) sendStop(row.id);
+		// A reply that the host finished during a disconnection ends through sync.
+		if (row.deleted || (row.status !== "pending" && isInterrupted(row.id))) discardReply(row.id);
+	}
+
+	function handleConnectionState({ status }: HostConnectionState): void {
+		for (const replyId of [...trackedReplies.keys()]) {
+			if (status === "notPaired") failReply(replyId, "host_not_paired");
+			if (status === "unreachable" && !isInterrupted(replyId)) failReply(replyId, "host_unreachable");
+		}
 	}
 
 	const subscriptions = [
-		// A reply that the host finished while the phone was away ends through sync.
 		history.subscribe(({ acceptedRows }) => {
-			for (const { row, isLocal } of acceptedRows) {
-				if (!isMessage(row) || !trackedReplies.has(row.id)) continue;
-				if (row.deleted) sendStop(row.id);
-				if (row.deleted || (!isLocal && row.status !== "pending")) discardReply(row.id);
-			}
+			for (const { row } of acceptedRows) handleStoredRow(row);
 		}),
-		hostConnection.state.subscribe(({ status }) => {
-			if (status !== "notPaired") return;
-			for (const replyId of [...trackedReplies.keys()]) {
-				void endReply(replyId, { status: "error", errorCode: "host_not_paired" });
-			}
-		}),
+		hostConnection.state.subscribe(handleConnectionState),
 	];
 
 	return {
 		startReply(request) {
 			trackReply(request.reply, request);
-			if (currentChannel) currentChannel.sendEvent("chat:send", request);
-			else void failUnlessConnected(request.reply.id);
+			currentChannel?.sendEvent("chat:send", request);
+			// Skips the backoff, or detects a half-open socket within the ping timeout.
+			void hostConnection.checkConnection();
 		},
 		stopReply,
 		attachChannel(channel) {

@@ -59,6 +59,8 @@ export function createPhoneChatBackend(dependencies: PhoneChatBackendDependencie
 	function startReply(providerId: ProviderId, request: ReplyRequest): void {
 		if (providerId === "desktopHost") {
 			hostReplies.startReply(request);
+			// The provider can change while the rows are stored, and nothing is sent to the host after that.
+			if (getCurrentProviderId(store) !== "desktopHost") hostReplies.stopReply(request.reply.id);
 			return;
 		}
 		const provider =

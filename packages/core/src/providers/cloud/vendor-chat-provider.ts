@@ -15,6 +15,7 @@ export function createVendorChatProvider(
 	return {
 		async *streamReply(request) {
 			const apiKey = await readApiKey(database, vendor);
+			if (request.signal.aborted) return;
 			await mapStorageError(recordVendorPrompt(database, vendor));
 			yield* cloudProvider.streamReply(apiKey, request);
 		},
