@@ -143,6 +143,16 @@ describe.each([
 		{ valuePath: "messages[1].text" },
 	],
 	[
+		"an id from which no valid id can be derived",
+		() => editLastMessage({ id: "00000000-0000-0000-0000-000000000000" }),
+		{ valuePath: "messages[1].id" },
+	],
+	[
+		"a version that cannot be incremented",
+		() => exportText.replace('"version":1}', `"version":${Number.MAX_SAFE_INTEGER}}`),
+		{ valuePath: "conversations[0].version" },
+	],
+	[
 		"a repeated id",
 		() => editLastMessage(JSON.parse(exportText).messages[0]),
 		{ valuePath: "messages[1].id" },

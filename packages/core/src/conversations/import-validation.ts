@@ -13,6 +13,8 @@ import type { ProgressListener } from "./files";
 import { ImportError } from "./import-error";
 
 const PROGRESS_INTERVAL_ROW_COUNT = 100;
+/** Each rename increments the version, and a peer refuses one above the safe integer range. */
+const MAX_IMPORTED_VERSION = 2 ** 32;
 
 /** Accepts any RFC 3339 time, because some JSON tools rewrite the offset or the precision. */
 const importedTimestampSchema = z
@@ -21,8 +23,16 @@ const importedTimestampSchema = z
 	.pipe(z.iso.datetime({ offset: true }))
 	.transform((text) => new Date(text).toISOString())
 	.pipe(timestampSchema);
-const importedMessageSchema = messageSchema.safeExtend({ createdAt: importedTimestampSchema });
+/** Excludes the nil and max UUIDs, from which `assignImportIds` would derive invalid ids. */
+const importedIdSchema = z.uuidv4();
+const importedMessageSchema = messageSchema.safeExtend({
+	id: importedIdSchema,
+	replyToId: importedIdSchema.optional(),
+	createdAt: importedTimestampSchema,
+});
 const importedConversationSchema = conversationSchema.safeExtend({
+	id: importedIdSchema,
+	version: z.int().positive().max(MAX_IMPORTED_VERSION),
 	createdAt: importedTimestampSchema,
 	updatedAt: importedTimestampSchema,
 });
