@@ -98,6 +98,15 @@ describe("sendMessage", () => {
 		await expect(chat.sendMessage(conversationId, "Q3")).rejects.toMatchObject({ code: "storage_failed" });
 	});
 
+	it("cancels the runner's early start on a full disk", async () => {
+		const { chat, services, backend, conversationId } = await createChat();
+		services.keyValueStorage.failWritesAfter(0);
+
+		await chat.sendMessage(conversationId, "Q3").catch(() => undefined);
+
+		expect(backend.prepareReply.mock.calls).toMatchObject([[{ type: "start" }], [{ type: "cancel" }]]);
+	});
+
 	it("leaves no draft on a full disk", async () => {
 		const { chat, services, database, conversationId } = await createChat();
 		services.keyValueStorage.failWritesAfter(0);
@@ -216,7 +225,7 @@ describe("prepareReply", () => {
 		chat.prepareReply(conversationId);
 		await chat.sendMessage(conversationId, "Next");
 
-		expect(backend.prepareReply.mock.lastCall[0].context.messages.slice(0, -1)).toEqual(
+		expect(backend.prepareReply.mock.calls[0][0].context.messages.slice(0, -1)).toEqual(
 			getContext().messages.slice(0, -1),
 		);
 	});

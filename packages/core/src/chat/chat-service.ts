@@ -90,6 +90,7 @@ export function createChatService(database: Database, backend: ChatBackend): Cha
 			await history.mergeRows([...rows, reply], "local");
 		} catch {
 			store.delRow("drafts", reply.id);
+			backend.prepareReply({ type: "cancel" });
 			throw new ChatError("storage_failed");
 		}
 		// The tombstones come second, so that a crash or a failed write leaves both turns instead of neither.
@@ -108,13 +109,17 @@ export function createChatService(database: Database, backend: ChatBackend): Cha
 			createdAt,
 			replyToId,
 		});
+		const system = getSystemPrompt(options.isSpoken);
+		const context = buildContext([...earlierMessages, question], system, target.maxContextTokenCount);
+		// The runner evaluates the context while the rows are being stored.
+		if (target.providerId === "desktopHost")
+			backend.prepareReply({ type: "start", model: target.model, context });
+
 		unstartedReplyId = reply.id;
 		await storeTurn(rows, reply, replacedMessages);
 		unstartedReplyId = undefined;
 
 		if (options.onProgress) watchReplyProgress(database, reply.id, options.onProgress);
-		const system = getSystemPrompt(options.isSpoken);
-		const context = buildContext([...earlierMessages, question], system, target.maxContextTokenCount);
 		target.startReply({ rows, reply, context });
 		return { questionId: question.id, replyId: reply.id };
 	}

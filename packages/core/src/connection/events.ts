@@ -22,6 +22,8 @@ const preparationSchema = z.discriminatedUnion("type", [
 	z.object({ type: z.literal("prefill"), model: modelNameSchema, context: chatContextSchema }),
 	/** Generate a reply to `context` into a buffer, for a later request with an identical context. */
 	z.object({ type: z.literal("generate"), model: modelNameSchema, context: chatContextSchema }),
+	/** The user has sent `context`, and the request follows once its rows are stored: generate at once. */
+	z.object({ type: z.literal("start"), model: modelNameSchema, context: chatContextSchema }),
 	z.object({ type: z.literal("cancel") }),
 ]);
 
