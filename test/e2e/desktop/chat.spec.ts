@@ -1,3 +1,5 @@
+import { readFile, writeFile } from "node:fs/promises";
+import path from "node:path";
 import { expect, test } from "./fixtures";
 import { confirmDialog, launchWithConversation, sendMessage } from "./support/steps";
 
@@ -72,6 +74,23 @@ test("Copy puts a reply's Markdown on the clipboard", async ({ desktop }) => {
 	await desktop.clickControl("Copy reply");
 
 	await expect.poll(desktop.readClipboard).toBe("**Bold**\n\n- 你好");
+});
+
+test("a confirmed link opens in the browser", async ({ desktop, runner }) => {
+	const browserPath = path.join(desktop.workDirectory, "browser");
+	await writeFile(browserPath, '#!/bin/sh\nprintf %s "$1" > "$0.url"\n', { mode: 0o700 });
+	runner.configure({ reply: `Here:\n\n[the map](${runner.url}/map?a=1&b=2)` });
+	await desktop.launch({ environment: { BROWSER: browserPath } });
+	await sendMessage(desktop, "Where?");
+	await desktop.waitForLabel("Copy reply");
+
+	await desktop.hoverElement("the map");
+	await desktop.clickPointer();
+	await confirmDialog(desktop, "Open");
+
+	await expect
+		.poll(() => readFile(`${browserPath}.url`, "utf8").catch(() => ""))
+		.toBe(`${runner.url}/map?a=1&b=2`);
 });
 
 test("Delete removes one message", async ({ desktop }) => {

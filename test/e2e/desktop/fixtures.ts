@@ -106,7 +106,9 @@ export const test = baseTest.extend<
 					...virtualDesktop.environment,
 					...environment,
 				});
-				child.stdout.resume();
+				createInterface(child.stdout).on("line", (line) => {
+					if (line.includes("running headless")) errorLines.push(line);
+				});
 				createInterface(child.stderr).on("line", (line) => {
 					if (!ignoredErrorLine?.test(line)) errorLines.push(line);
 				});

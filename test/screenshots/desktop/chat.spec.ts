@@ -43,7 +43,7 @@ test("a conversation", async ({ desktop, runner, capture }) => {
 	await launchWithSamples(desktop);
 	await capture("chat");
 	await desktop.pressKeys("Up");
-	await desktop.hoverControl("Edit message");
+	await desktop.hoverElement("Edit message");
 	await capture("chat-editing");
 	await desktop.clickControl("Half marathon plan");
 	await capture("chat-table");
@@ -90,6 +90,12 @@ test("long and unusual content", async ({ desktop, runner, capture }) => {
 	await desktop.launch();
 	await capture("chat-rich");
 	await capture("model-menu", "Model");
+	await desktop.fillField("Message", "A sentence of fifty characters, for a long draft. ");
+	// Each pass doubles the text.
+	for (let passCount = 0; passCount < 8; passCount += 1)
+		await desktop.pressKeys("ctrl+a", "ctrl+c", "ctrl+v", "ctrl+v");
+	await desktop.waitForLabel(/too long/);
+	await capture("chat-too-long");
 });
 
 test("storage faults", async ({ desktop, capture }) => {

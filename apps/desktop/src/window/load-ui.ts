@@ -2,11 +2,12 @@ import path from "node:path";
 import { type ComponentHandle, loadFile } from "slint-ui";
 
 export interface AppWindow extends ComponentHandle {
+	open_url(url: string): boolean;
 	/** The globals that ui/app.slint exports. Each binding declares the type of its own. */
 	[globalName: string]: unknown;
 }
 
-export interface AppTray {
+interface AppTray {
 	open_window(): void;
 	quit(): void;
 }

@@ -25,7 +25,7 @@ type Screen =
 interface Navigation {
 	screen: Screen;
 	open_screen(screen: Screen): void;
-	open_url(url: string): boolean;
+	open_url(url: string): void;
 }
 
 /** What every binding shares for the lifetime of the window. */
@@ -37,8 +37,7 @@ export interface WindowContext {
 	currentMinute: Observable<number>;
 	dialogs: Dialogs;
 	showToast: ShowToast;
-	/** Returns false if the system has no program for `url`. */
-	openUrl(url: string): boolean;
+	openUrl(url: string): void;
 	getGlobal<Global>(globalName: string): Global;
 	/** A handler that throws or rejects shows a toast, with the wording of its code if it is a ChatError. */
 	bindCallbacks<Target extends object>(target: Target, handlers: CallbackHandlers<Target>): void;
@@ -80,13 +79,21 @@ export function createWindowContext(
 	screen.subscribe((currentScreen) => {
 		navigation.screen = currentScreen;
 	});
-	bindCallbacks(navigation, { open_screen: screen.setValue }, reportError);
+	function openUrl(url: string): void {
+		if (appWindow.open_url(url)) return;
+		showToast({
+			tone: "error",
+			title: "The link didn’t open",
+			detail: "Check that a default browser is set.",
+		});
+	}
+	bindCallbacks(navigation, { open_screen: screen.setValue, open_url: openUrl }, reportError);
 	return {
 		screen,
 		...polledValues,
 		dialogs: bindDialogs(appWindow, reportError),
 		showToast,
-		openUrl: (url) => navigation.open_url(url),
+		openUrl,
 		getGlobal: (globalName) => getGlobal(appWindow, globalName),
 		bindCallbacks: (target, handlers) => bindCallbacks(target, handlers, reportError),
 	};

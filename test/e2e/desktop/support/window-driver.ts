@@ -72,16 +72,20 @@ export function createWindowDriver({ environment, accessibility }: VirtualDeskto
 		isChecked: (label: Label) => withControl(label, (control) => accessibility.hasState(control, "checked")),
 		readClipboard: () =>
 			runProgram("xclip", ["-out", "-selection", "clipboard"], environment).catch(() => ""),
-		/** Buttons 4 and 5 turn the wheel up and down. */
-		clickPointer: (button: number, repeatCount = 1) =>
-			runXdotool("click", "--repeat", repeatCount, "--delay", 15, button),
+		clickPointer: (button = 1) => runXdotool("click", button),
 		async fillField(label: Label, text: string) {
 			await focusControl(label);
 			await pressKeys("ctrl+a", "BackSpace");
 			await typeText(text);
 		},
-		async hoverControl(label: Label) {
-			const [x, y, width, height] = await withControl(label, accessibility.readBounds);
+		async hoverElement(label: Label) {
+			const [x, y, width, height] = await retryUntilResolved(async () => {
+				const element = (await accessibility.listElements()).findLast((candidate) =>
+					hasLabel(candidate, label),
+				);
+				if (!element) throw new Error(`No element has the label ${label}`);
+				return accessibility.readBounds(element);
+			});
 			await movePointer(x + width / 2, y + height / 2);
 		},
 		async activateWindow(title?: string) {

@@ -6,7 +6,7 @@ import { findRow } from "@amble/core/store/schema";
 import { createObservable, type Observable } from "@amble/core/utilities/observable";
 import type { BindingContext } from "../window-context";
 import { bindComposer, type Composer } from "./bind-composer";
-import { bindMessages } from "./bind-messages";
+import { bindMessages, type SearchMatch } from "./bind-messages";
 import { bindPreparation } from "./bind-preparation";
 import { type ConversationAction, runConversationAction } from "./conversation-actions";
 
@@ -21,7 +21,7 @@ interface ChatGlobal {
 export interface ChatScreen {
 	conversationId: Observable<string>;
 	composer: Composer;
-	openConversation(conversationId: string, anchorMessageId?: string): void;
+	openConversation(conversationId: string, match?: SearchMatch): void;
 	openNewConversation(): void;
 }
 
@@ -47,14 +47,14 @@ export function bindChatScreen(context: BindingContext): ChatScreen {
 	const preparation = bindPreparation(context, conversationId, isStreaming);
 	const { loadMessages } = bindMessages(context, conversationId, composer, preparation);
 
-	function selectConversation(selectedId: string, anchorMessageId?: string): void {
+	function selectConversation(selectedId: string, match?: SearchMatch): void {
 		conversationId.setValue(selectedId);
-		loadMessages(anchorMessageId);
+		loadMessages(match);
 		composer.requestFocus();
 	}
 
-	function openConversation(selectedId: string, anchorMessageId?: string): void {
-		selectConversation(selectedId, anchorMessageId);
+	function openConversation(selectedId: string, match?: SearchMatch): void {
+		selectConversation(selectedId, match);
 		context.screen.setValue("chat");
 	}
 

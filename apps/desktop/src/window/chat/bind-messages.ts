@@ -26,7 +26,7 @@ interface MessagesGlobal {
 	has_damaged_page: boolean;
 	last_question_id: string;
 	highlighted_id: string;
-	scroll_request: { sequence: number; index: number };
+	scroll_request: { sequence: number; index: number; fraction: number };
 	show_earlier_messages(): void;
 	show_later_messages(): void;
 	show_latest_messages(): void;
@@ -37,20 +37,24 @@ interface MessagesGlobal {
 	open_link(url: string): void;
 }
 
-interface MessageList {
-	/** Loads the current conversation at its end, or at `anchorMessageId`, which it highlights. */
-	loadMessages(anchorMessageId?: string): void;
+export interface SearchMatch {
+	messageId: string;
+	text: string;
 }
 
-async function openLink({ dialogs, openUrl, showToast }: BindingContext, url: string): Promise<void> {
+interface MessageList {
+	/** Loads the current conversation at its end, or at `match`, whose message it highlights. */
+	loadMessages(match?: SearchMatch): void;
+}
+
+async function openLink({ dialogs, openUrl }: BindingContext, url: string): Promise<void> {
 	if (!isOpenableLink(url)) return;
 	// A link's label can differ from its address.
 	const isConfirmed = await dialogs.confirmAction(
 		{ title: "Open this link?", detail: url, action: "Open" },
 		"confirmation",
 	);
-	if (!isConfirmed || openUrl(url)) return;
-	showToast({ tone: "error", title: "The link didn’t open", detail: "Check that a default browser is set." });
+	if (isConfirmed) openUrl(url);
 }
 
 export function bindMessages(
@@ -64,6 +68,7 @@ export function bindMessages(
 	const messages = context.getGlobal<MessagesGlobal>("Messages");
 	const model = createMessageModel(store);
 	const changedMessageIds = new Set<string>();
+	let matchText = "";
 	let view: ConversationView | undefined;
 
 	const refreshChangedMessages = throttle(() => {
@@ -71,15 +76,17 @@ export function bindMessages(
 		changedMessageIds.clear();
 	}, REFRESH_INTERVAL_MS);
 
-	function requestScroll(index: number): void {
-		messages.scroll_request = { sequence: messages.scroll_request.sequence + 1, index };
+	function requestScroll(index: number, fraction = 0): void {
+		messages.scroll_request = { sequence: messages.scroll_request.sequence + 1, index, fraction };
 	}
 
 	function showViewState(state: ConversationViewState): void {
 		const readyState = state.status === "ready" ? state : undefined;
 		const items = readyState?.items ?? [];
 		if (messages.status === "loading") {
-			requestScroll(items.findIndex(({ messageId }) => messageId === messages.highlighted_id));
+			const index = items.findIndex(({ messageId }) => messageId === messages.highlighted_id);
+			const text = findRow(store, "messages", messages.highlighted_id)?.text;
+			requestScroll(index, text ? Math.max(0, text.indexOf(matchText)) / text.length : 0);
 		}
 		model.setItems(items);
 		messages.status = state.status;
@@ -143,10 +150,11 @@ export function bindMessages(
 	});
 
 	return {
-		loadMessages(anchorMessageId) {
+		loadMessages(match) {
 			closeView();
-			messages.highlighted_id = anchorMessageId ?? "";
-			view = openConversationView(database, conversationId.getValue(), anchorMessageId);
+			messages.highlighted_id = match?.messageId ?? "";
+			matchText = match?.text ?? "";
+			view = openConversationView(database, conversationId.getValue(), match?.messageId);
 			view.state.subscribe(showViewState);
 		},
 	};

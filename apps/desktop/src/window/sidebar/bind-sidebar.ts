@@ -7,6 +7,7 @@ import { formatListTime } from "@amble/core/utilities/time-format";
 import { debounce, throttle } from "es-toolkit/function";
 import type { Brush, Model, StyledText } from "slint-ui";
 import type { ChatScreen } from "../chat/bind-chat-screen";
+import type { SearchMatch } from "../chat/bind-messages";
 import { type ConversationAction, runConversationAction } from "../chat/conversation-actions";
 import { ListModel } from "../list-model";
 import { createStyledText } from "../markdown/block-model";
@@ -53,6 +54,10 @@ function describeSearch({ results, status }: SearchUpdate): string {
 		failed: "The search didn’t finish. Try again.",
 	};
 	return summaries[status];
+}
+
+function getSearchMatch({ messageId, snippet }: SearchResult): SearchMatch | undefined {
+	return messageId ? { messageId, text: snippet.find(({ isMatch }) => isMatch)?.text ?? "" } : undefined;
 }
 
 export function bindSidebar(context: BindingContext, chatScreen: ChatScreen): void {
@@ -144,7 +149,7 @@ export function bindSidebar(context: BindingContext, chatScreen: ChatScreen): vo
 			if (!result) return;
 			openedResult = result;
 			conversations.selected_index = index;
-			chatScreen.openConversation(result.conversationId, result.messageId);
+			chatScreen.openConversation(result.conversationId, getSearchMatch(result));
 		},
 		async run_action(action, index) {
 			const result = resolveItem(model.getItems()[index]);
