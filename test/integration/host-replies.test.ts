@@ -64,13 +64,13 @@ describe("a phone's message", () => {
 		expect(await completeTurn(phone)).toMatchObject({ status: "error", errorCode: "runner_unavailable" });
 	});
 
-	it("fails with storage_failed while the desktop's disk is full", async () => {
+	it("fails with host_storage_failed while the desktop's disk is full", async () => {
 		const desktop = await startDesktop();
 		const phone = await startPairedPhone(desktop);
 
 		desktop.storage.keyValueStorage.failWritesAfter(0);
 
-		expect(await completeTurn(phone)).toMatchObject({ status: "error", errorCode: "storage_failed" });
+		expect(await completeTurn(phone)).toMatchObject({ status: "error", errorCode: "host_storage_failed" });
 	});
 
 	it("is stopped by a change of provider while it is being stored", async () => {

@@ -28,7 +28,7 @@ export function serveReplies(channel: SecureChannel, deviceId: string, replies: 
 		queuedRequestCount += 1;
 		const finalReply = await replies
 			.requestReply(request, "peer")
-			.catch((): Message => ({ ...request.reply, status: "error", errorCode: "storage_failed" }));
+			.catch((): Message => ({ ...request.reply, status: "error", errorCode: "host_storage_failed" }));
 		queuedRequestCount -= 1;
 		if (finalReply) sendFinalReply(channel, finalReply);
 	}

@@ -8,6 +8,7 @@ export type ChatErrorCode =
 	| "host_unreachable"
 	| "host_not_paired"
 	| "host_busy"
+	| "host_storage_failed"
 	// A cloud vendor
 	| "key_missing"
 	| "key_refused"

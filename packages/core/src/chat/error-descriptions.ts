@@ -44,6 +44,10 @@ function createDescriptions({
 			detail: "Pair it with your desktop again, or switch provider. Your message is saved.",
 		},
 		host_busy: { title: "Too many replies at once", detail: "Wait for one to finish, then try again." },
+		host_storage_failed: {
+			title: `Couldn’t save on ${hostName}`,
+			detail: "It may be out of space. Free some up, then try again.",
+		},
 		key_missing: { title: `${providerName} needs a key`, detail: "Add one under Providers, then try again." },
 		key_refused: {
 			title: `${providerName} refused your key`,
