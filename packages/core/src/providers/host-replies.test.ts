@@ -47,6 +47,14 @@ async function createPhone() {
 }
 
 describe("a request that has not been sent", () => {
+	it("starts a connection attempt", async () => {
+		const { hostReplies, connection } = await createPhone();
+
+		hostReplies.startReply(request);
+
+		expect(connection.checkConnection).toHaveBeenCalledTimes(1);
+	});
+
 	it("is sent on the next connection", async () => {
 		const { hostReplies, connectToHost } = await createPhone();
 
@@ -69,13 +77,16 @@ describe("a request that has not been sent", () => {
 	});
 });
 
-it("checks an open connection with each request", async () => {
-	const { hostReplies, connection, connectToHost } = await createPhone();
-	connectToHost();
-
+it("restarts the 60 s timeout at each token", async () => {
+	const { hostReplies, connectToHost, readStoredReply } = await createPhone();
+	const host = connectToHost();
 	hostReplies.startReply(request);
+	jest.advanceTimersByTime(59_999);
 
-	expect(connection.checkConnection).toHaveBeenCalledTimes(1);
+	await host.sendEvent("chat:token", createToken("One"));
+	jest.advanceTimersByTime(59_999);
+
+	expect(await readStoredReply()).toMatchObject({ status: "pending" });
 });
 
 describe("a request whose connection has dropped", () => {

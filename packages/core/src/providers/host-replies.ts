@@ -124,9 +124,8 @@ export function createHostReplies(database: Database, hostConnection: HostConnec
 	return {
 		startReply(request) {
 			trackReply(request.reply, request);
-			currentChannel?.sendEvent("chat:send", request);
-			// Skips the backoff, or detects a half-open socket within the ping timeout.
-			void hostConnection.checkConnection();
+			if (currentChannel) currentChannel.sendEvent("chat:send", request);
+			else void hostConnection.checkConnection();
 		},
 		stopReply,
 		attachChannel(channel) {
