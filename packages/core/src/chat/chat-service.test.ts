@@ -1,37 +1,7 @@
 import { flushPromises } from "../../../../test/support/flush-promises";
-import { createTestStorageServices, openTestDatabase } from "../../../../test/support/test-database";
-import { readMessages, readMessageTexts, storeTestConversation } from "../../../../test/support/test-rows";
+import { createChat } from "../../../../test/support/test-chat-service";
+import { readMessages } from "../../../../test/support/test-rows";
 import { deleteMessage } from "../conversations/actions";
-import { createChatService } from "./chat-service";
-
-async function createChat(texts = ["Q1", "A1", "Q2", "A2"], messageFields = {}) {
-	const services = createTestStorageServices();
-	const database = await openTestDatabase(services);
-	const conversationId = await storeTestConversation(database, texts, messageFields);
-	const startReply = jest.fn();
-	const backend = {
-		selectTarget: () => ({
-			providerId: "desktopHost",
-			model: "demo",
-			maxContextTokenCount: 12_000,
-			startReply,
-		}),
-		getPreparationModel: jest.fn(() => "demo"),
-		prepareReply: jest.fn(),
-		stopReply: jest.fn(),
-	};
-	return {
-		services,
-		database,
-		backend,
-		startReply,
-		conversationId,
-		chat: createChatService(database, backend),
-		messageIds: (await readMessages(database, conversationId)).map(({ id }) => id),
-		readTexts: () => readMessageTexts(database, conversationId),
-		getContext: () => startReply.mock.lastCall[0].context,
-	};
-}
 
 describe("sendMessage", () => {
 	it("stores the question and a pending reply", async () => {
@@ -213,43 +183,5 @@ describe("stopReplies", () => {
 		await flushPromises();
 
 		expect(callNames).toEqual(["startReply", "stopReply"]);
-	});
-});
-
-describe("prepareReply", () => {
-	const longHistory = Array.from({ length: 40 }, (_, index) => `Message ${index}`);
-
-	it("prefills the messages that precede the next question, after the window has moved", async () => {
-		const { chat, backend, conversationId, getContext } = await createChat(longHistory);
-
-		chat.prepareReply(conversationId);
-		await chat.sendMessage(conversationId, "Next");
-
-		expect(backend.prepareReply.mock.calls[0][0].context.messages.slice(0, -1)).toEqual(
-			getContext().messages.slice(0, -1),
-		);
-	});
-
-	it("generates from the same context as the request with the expected text", async () => {
-		const { chat, backend, conversationId, getContext } = await createChat(longHistory);
-
-		chat.prepareReply(conversationId, { isSpoken: true, expectedText: "Next" });
-		await chat.sendMessage(conversationId, "Next", { isSpoken: true });
-
-		expect(backend.prepareReply).toHaveBeenCalledWith({
-			type: "generate",
-			model: "demo",
-			context: getContext(),
-		});
-	});
-
-	it("prepares nothing for a provider other than the desktop", async () => {
-		const { chat, backend, conversationId } = await createChat();
-		backend.getPreparationModel.mockReturnValue(undefined);
-
-		chat.prepareReply(conversationId, { expectedText: "Next" });
-		await flushPromises();
-
-		expect(backend.prepareReply).not.toHaveBeenCalled();
 	});
 });

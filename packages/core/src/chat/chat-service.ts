@@ -1,19 +1,17 @@
 import { createConversationRow } from "../conversations/actions";
 import { findSortedIndex, getNextTimestamp } from "../conversations/ordering";
-import { MAX_MESSAGE_LENGTH } from "../limits";
 import type { Database } from "../store/database";
 import { createMessageTombstone, type Message, type Row } from "../store/entities";
 import type { ConversationSnapshot } from "../store/history";
 import { createTaskQueue } from "../utilities/task-queue";
-import { countCharacters } from "../utilities/text";
 import type { ChatBackend, ReplyTarget } from "./chat-backend";
 import { ChatError, mapStorageError } from "./chat-error";
 import { buildContext } from "./context";
 import { listStreamingReplyIds, setDraft } from "./drafts";
+import { normalizeMessageText } from "./message-text";
+import { type PreparationOptions, sendPreparation } from "./preparation";
 import { type ReplyProgress, watchReplyProgress } from "./reply-progress";
 import { buildSystemPrompt } from "./system-prompt";
-
-const PREFILL_PLACEHOLDER = ".";
 
 export interface TurnOptions {
 	/** Asks for a short answer that is suited to speech. */
@@ -41,7 +39,7 @@ export interface ChatService {
 	 * Lets the desktop's runner load the model and evaluate the next context ahead of the request. With
 	 * `expectedText`, it also generates the reply into a buffer. Does nothing with any other provider.
 	 */
-	prepareReply(conversationId: string, options?: { isSpoken?: boolean; expectedText?: string }): void;
+	prepareReply(conversationId: string, options?: PreparationOptions): void;
 	cancelPreparation(): void;
 }
 
@@ -52,22 +50,11 @@ interface TurnContent {
 	replacedMessages: Message[];
 }
 
-function normalizeMessageText(input: string): string {
-	const text = input.replace(/\r\n?/g, "\n").trim();
-	if (text === "") throw new ChatError("message_empty");
-	if (countCharacters(text) > MAX_MESSAGE_LENGTH) throw new ChatError("message_too_long");
-	return text;
-}
-
 export function createChatService(database: Database, backend: ChatBackend): ChatService {
 	const { history, store } = database;
 	// Each turn reads the messages that the previous turn stored.
 	const enqueueTurn = createTaskQueue();
 	let unstartedReplyId: string | undefined;
-
-	function getSystemPrompt(isSpoken = false): string {
-		return buildSystemPrompt(store.getValue("instructions"), isSpoken);
-	}
 
 	function createMessage(
 		{ providerId, model }: ReplyTarget,
@@ -109,7 +96,7 @@ export function createChatService(database: Database, backend: ChatBackend): Cha
 			createdAt,
 			replyToId,
 		});
-		const system = getSystemPrompt(options.isSpoken);
+		const system = buildSystemPrompt(store.getValue("instructions"), options.isSpoken ?? false);
 		const context = buildContext([...earlierMessages, question], system, target.maxContextTokenCount);
 		// The runner evaluates the context while the rows are being stored.
 		if (target.providerId === "desktopHost")
@@ -158,22 +145,6 @@ export function createChatService(database: Database, backend: ChatBackend): Cha
 		return requestReply(target, { snapshot, earlierMessages, question, replacedMessages }, options);
 	}
 
-	async function sendPreparation(
-		conversationId: string,
-		isSpoken?: boolean,
-		expectedText?: string,
-	): Promise<void> {
-		const { messages } = await history.loadConversation(conversationId);
-		const model = backend.getPreparationModel();
-		if (model === undefined) return;
-		const text = expectedText === undefined ? PREFILL_PLACEHOLDER : normalizeMessageText(expectedText);
-		const context = buildContext(
-			[...messages, { role: "user", text, status: "done" }],
-			getSystemPrompt(isSpoken),
-		);
-		backend.prepareReply({ type: expectedText === undefined ? "prefill" : "generate", model, context });
-	}
-
 	return {
 		sendMessage: (conversationId, text, options = {}) =>
 			enqueueTurn(() => sendQuestion(conversationId, text, options)),
@@ -187,9 +158,9 @@ export function createChatService(database: Database, backend: ChatBackend): Cha
 				else backend.stopReply(replyId);
 			}
 		},
-		prepareReply(conversationId, { isSpoken, expectedText } = {}) {
+		prepareReply(conversationId, options = {}) {
 			// Preparation is optional. The real request reports any error that it would meet.
-			enqueueTurn(() => sendPreparation(conversationId, isSpoken, expectedText)).catch(() => undefined);
+			enqueueTurn(() => sendPreparation(database, backend, conversationId, options)).catch(() => undefined);
 		},
 		cancelPreparation() {
 			void enqueueTurn(async () => backend.prepareReply({ type: "cancel" }));

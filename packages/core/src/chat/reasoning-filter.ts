@@ -11,7 +11,7 @@ export interface TextUpdate {
 
 export interface ReasoningFilter {
 	pushText(chunk: string): TextUpdate;
-	/** Releases text that was held back as the possible start of a tag. */
+	/** Returns the text that was buffered as the possible start of a tag. */
 	flushText(): TextUpdate;
 }
 
@@ -39,43 +39,44 @@ function isTagQuoted(precedingText: string): boolean {
 export function createReasoningFilter(): ReasoningFilter {
 	let phase: "start" | "reasoning" | "undetermined" | "answer" = "start";
 	let visibleText = "";
-	let heldText = "";
+	let bufferedText = "";
 
-	function releaseHeldText(length: number): TextUpdate {
+	function consumeBuffer(length: number): TextUpdate {
 		const offset = visibleText.length;
-		const releasedText = heldText.slice(0, length);
-		const text = offset === 0 ? releasedText.replace(LEADING_BLANK_PATTERN, "") : releasedText;
-		heldText = heldText.slice(length);
+		const consumedText = bufferedText.slice(0, length);
+		const text = offset === 0 ? consumedText.replace(LEADING_BLANK_PATTERN, "") : consumedText;
+		bufferedText = bufferedText.slice(length);
 		visibleText += text;
 		return { offset, text };
 	}
 
 	function detectOpeningTag(): void {
-		const startText = heldText.trimStart();
+		const startText = bufferedText.trimStart();
 		if (startText.startsWith(OPENING_TAG)) phase = "reasoning";
 		else if (!OPENING_TAG.startsWith(startText)) phase = "undetermined";
 	}
 
 	function detectClosingTag(): void {
-		const tagIndex = heldText.indexOf(CLOSING_TAG);
+		const tagIndex = bufferedText.indexOf(CLOSING_TAG);
 		if (tagIndex < 0) return;
-		if (phase === "reasoning" || !isTagQuoted(visibleText + heldText.slice(0, tagIndex))) {
+		if (phase === "reasoning" || !isTagQuoted(visibleText + bufferedText.slice(0, tagIndex))) {
 			visibleText = "";
-			heldText = heldText.slice(tagIndex + CLOSING_TAG.length);
+			bufferedText = bufferedText.slice(tagIndex + CLOSING_TAG.length);
 		}
 		phase = "answer";
 	}
 
 	return {
 		pushText(chunk) {
-			heldText += chunk;
+			bufferedText += chunk;
 			if (phase === "start") detectOpeningTag();
 			if (phase === "reasoning" || phase === "undetermined") detectClosingTag();
-			if (phase === "answer") return releaseHeldText(heldText.length);
-			if (phase === "undetermined") return releaseHeldText(heldText.length - getPartialTagLength(heldText));
-			if (phase === "reasoning") heldText = heldText.slice(-CLOSING_TAG.length);
-			return releaseHeldText(0);
+			if (phase === "answer") return consumeBuffer(bufferedText.length);
+			if (phase === "undetermined")
+				return consumeBuffer(bufferedText.length - getPartialTagLength(bufferedText));
+			if (phase === "reasoning") bufferedText = bufferedText.slice(-CLOSING_TAG.length);
+			return consumeBuffer(0);
 		},
-		flushText: () => releaseHeldText(phase === "reasoning" ? 0 : heldText.length),
+		flushText: () => consumeBuffer(phase === "reasoning" ? 0 : bufferedText.length),
 	};
 }

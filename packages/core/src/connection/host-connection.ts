@@ -72,23 +72,23 @@ export function createHostConnection(database: Database, isOnline: Observable<bo
 	}
 
 	/** After a failed write the stored addresses stay usable, and the next connection writes them again. */
-	function recordContact(changes: Partial<HostPairing>): void {
+	function updateLastSeen(changes: Partial<HostPairing>): void {
 		const lastSeenAt = database.getTimestamp();
 		updateHostPairing(database, () => ({ ...changes, lastSeenAt })).catch(() => undefined);
 	}
 
-	function adoptConnection(connection: EstablishedConnection, attemptId: number): void {
+	function activateConnection(connection: EstablishedConnection, attemptId: number): void {
 		const { channel, address } = connection;
 		function handleHostStatus(hostStatus: HostStatus): void {
 			state.setValue({ ...connection, hostStatus });
-			recordContact({ hostName: hostStatus.hostName, addresses: hostStatus.addresses, address });
+			updateLastSeen({ hostName: hostStatus.hostName, addresses: hostStatus.addresses, address });
 		}
 		// Only a connection that lasts until its next ping resets the backoff completely.
 		failureCount = Math.min(failureCount, MAX_FAILURE_COUNT_AFTER_CONNECT);
 		channel.onEvent("host:status", handleHostStatus);
 		channel.onClose(() => {
 			if (attemptId !== latestAttemptId) return;
-			recordContact({});
+			updateLastSeen({});
 			scheduleRetry("connecting");
 		});
 		schedulePing(channel);
@@ -114,7 +114,7 @@ export function createHostConnection(database: Database, isOnline: Observable<bo
 		if (attemptId !== latestAttemptId) {
 			if (result.status === "connected") result.channel.close();
 		} else if (result.status === "connected" && !result.channel.isClosed()) {
-			adoptConnection(result, attemptId);
+			activateConnection(result, attemptId);
 		} else if (result.status === "unauthorized") {
 			await enqueuePairingChange(() => handleRefusedToken(attemptId));
 		} else {

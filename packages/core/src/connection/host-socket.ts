@@ -12,10 +12,10 @@ export type HandshakeResult =
 	| { status: "unreachable" };
 
 /**
- * Opens a socket and resolves with the host's first answer, which is undefined after a failure or timeout.
+ * Opens a socket and resolves with the host's first message, which is undefined after a failure or timeout.
  * Each attempt has its own socket: built-in reconnection would send frames of the previous session.
  */
-function openSocket(endpoint: HostEndpoint, auth: object): Promise<{ socket: Socket; answer: unknown }> {
+function openSocket(endpoint: HostEndpoint, auth: object): Promise<{ socket: Socket; message: unknown }> {
 	const socket = io(formatHostUrl(endpoint), {
 		auth,
 		transports: ["websocket"],
@@ -24,19 +24,19 @@ function openSocket(endpoint: HostEndpoint, auth: object): Promise<{ socket: Soc
 		timeout: PING_TIMEOUT_MS,
 	});
 	return new Promise((resolve) => {
-		const timer = setTimeout(() => handleAnswer(undefined), PING_TIMEOUT_MS);
-		function handleAnswer(answer: unknown): void {
+		const timer = setTimeout(() => handleResponse(undefined), PING_TIMEOUT_MS);
+		function handleResponse(message: unknown): void {
 			clearTimeout(timer);
 			socket.off();
-			resolve({ socket, answer });
+			resolve({ socket, message });
 		}
-		socket.on("connection:accept", handleAnswer);
-		socket.on("connect_error", (error: Error & { data?: unknown }) => handleAnswer(error.data));
-		socket.on("disconnect", () => handleAnswer(undefined));
+		socket.on("connection:accept", handleResponse);
+		socket.on("connect_error", (error: Error & { data?: unknown }) => handleResponse(error.data));
+		socket.on("disconnect", () => handleResponse(undefined));
 	});
 }
 
-/** An answer that the holder of `hostPublicKey` did not write counts as unreachable. */
+/** A response that the holder of `hostPublicKey` did not write counts as unreachable. */
 export async function sendHandshake(
 	endpoint: HostEndpoint,
 	hostPublicKey: string,
@@ -48,7 +48,7 @@ export async function sendHandshake(
 		const sealedRequest = sealHandshakeRequest(request, hostPublicKey, getRandomBytes);
 		const openedSocket = await openSocket(endpoint, { handshake: sealedRequest.message });
 		socket = openedSocket.socket;
-		const { response, session } = sealedRequest.openResponse(openedSocket.answer);
+		const { response, session } = sealedRequest.openResponse(openedSocket.message);
 		if (response.status === 200 && request.type === "connect") {
 			return { status: "connected", channel: createSecureChannel(socket, session, "phone") };
 		}
@@ -62,7 +62,7 @@ export async function sendHandshake(
 
 /** The key arrives unauthenticated: the user must compare its fingerprint before anything is sent to it. */
 export async function fetchHostPublicKey(endpoint: HostEndpoint): Promise<string | undefined> {
-	const { socket, answer } = await openSocket(endpoint, { requestHostKey: true });
+	const { socket, message } = await openSocket(endpoint, { requestHostKey: true });
 	socket.disconnect();
-	return hostPublicKeySchema.safeParse(answer).data;
+	return hostPublicKeySchema.safeParse(message).data;
 }

@@ -53,14 +53,14 @@ export function createSecureChannel(
 	role: "phone" | "host",
 ): SecureChannel {
 	const events = createEmitter<{ eventName: string; payload: unknown }>();
-	const closings = createEmitter();
+	const closeEvents = createEmitter();
 	let isClosed = false;
 
 	function close(): void {
 		if (isClosed) return;
 		isClosed = true;
 		socket.disconnect();
-		closings.emit();
+		closeEvents.emit();
 	}
 
 	/** The event name is the associated data, so a frame cannot be replayed under another name. */
@@ -97,7 +97,7 @@ export function createSecureChannel(
 				// openFrame has validated the payload against the schema of this event name.
 				if (event.eventName === eventName) listener(event.payload as EventPayloads[typeof eventName]);
 			}),
-		onClose: closings.subscribe,
+		onClose: closeEvents.subscribe,
 		isClosed: () => isClosed,
 		close,
 	};

@@ -30,7 +30,7 @@ interface SyncSessionOptions {
 	role: "phone" | "host";
 }
 
-function getFraction(startSeq: number, { lastSeq, endSeq }: SyncBatch): number {
+function getProgressFraction(startSeq: number, { lastSeq, endSeq }: SyncBatch): number {
 	return lastSeq >= endSeq ? 1 : Math.max(0, lastSeq - startSeq) / Math.max(1, endSeq - startSeq);
 }
 
@@ -99,7 +99,7 @@ export function startSyncSession(options: SyncSessionOptions): Observable<SyncPr
 				await sendBatch(batch);
 				sentSeq = batch.lastSeq;
 				await saveAcknowledgement(sentSeq);
-				updateProgress({ sentFraction: getFraction(startSeq, batch) });
+				updateProgress({ sentFraction: getProgressFraction(startSeq, batch) });
 			}
 			await waitForChangeAfter(sentSeq);
 		}
@@ -113,7 +113,7 @@ export function startSyncSession(options: SyncSessionOptions): Observable<SyncPr
 		await database.saveRow("syncCursors", peerId, { epochId: batch.epochId, lastSeq: batch.lastSeq });
 		rowsBeingReceived = undefined;
 		channel.sendEvent("sync:ack", null);
-		updateProgress({ receivedFraction: getFraction(receiveStartSeq, batch) });
+		updateProgress({ receivedFraction: getProgressFraction(receiveStartSeq, batch) });
 		if (batch.lastSeq >= batch.endSeq || batch.lastSeq < receiveStartSeq) receiveStartSeq = batch.lastSeq;
 	}
 

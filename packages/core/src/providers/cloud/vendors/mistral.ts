@@ -11,7 +11,7 @@ const modelSchema = z.object({
 });
 const modelListSchema = z.object({ data: z.array(modelSchema) });
 
-/** The list has one entry for each name of a model. A `-latest` name stands for the others. */
+/** The list has one entry for each name of a model. A `-latest` name replaces its aliases. */
 function isPreferredName({ id, aliases }: z.infer<typeof modelSchema>): boolean {
 	return id.endsWith("-latest") || !aliases.some((alias) => alias.endsWith("-latest"));
 }
