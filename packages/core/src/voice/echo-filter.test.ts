@@ -65,6 +65,21 @@ describe("after playback", () => {
 		expect(filter.classifyText(answer).echoWordCount).toBe(0);
 	});
 
+	it("keeps an answer that repeats the last sentence of a reply that was not heard", () => {
+		const filter = startPlayback(REPLY);
+		filter.addSpokenText("Sound good?");
+		filter.endPlayback();
+
+		expect(filter.classifyText("sounds good").echoWordCount).toBe(0);
+	});
+
+	it("treats the whole of a short reply as late echo", () => {
+		const filter = startPlayback("Two miles.");
+		filter.endPlayback();
+
+		expect(filter.classifyText("two miles").echoWordCount).toBe(2);
+	});
+
 	it("keeps a quotation that follows the complete echo", () => {
 		const filter = startPlayback("The aquarium or the tile museum?");
 		filter.classifyText("the aquarium or the tile museum");

@@ -6,7 +6,7 @@ const ECHO_WINDOW_MS = 3_000;
 const RECENT_WORD_COUNT = 80;
 /** After playback, a shorter repetition is the user quoting the reply, as in the answer to "tea or coffee?". */
 const REPETITION_WORD_COUNT = 6;
-const REPETITION_SEGMENT_RATIO = 0.8;
+const REPETITION_WORD_RATIO = 0.8;
 
 /** Separates the user's words from the app's own voice, which the microphone hears through a loudspeaker. */
 export interface EchoFilter {
@@ -25,17 +25,23 @@ export function createEchoFilter(): EchoFilter {
 	let nextSpokenIndex: number | undefined;
 	let playbackEndMs: number | undefined;
 
-	function forgetReply(): void {
+	function clearSpokenWords(): void {
 		spokenWords = [];
 		nextSpokenIndex = undefined;
 		playbackEndMs = undefined;
 	}
 
+	function isEchoAudible(): boolean {
+		return nextSpokenIndex !== undefined;
+	}
+
 	function isRepetition(match: EchoMatch): boolean {
-		const coversLastSegment =
+		// With headphones, the last segment alone is an answer, such as "sounds good" after "Sound good?".
+		const expectedWordCount = isEchoAudible() ? lastSegmentWordCount : spokenWords.length;
+		const coversEndOfReply =
 			match.nextSpokenIndex === spokenWords.length &&
-			match.echoWordCount >= REPETITION_SEGMENT_RATIO * lastSegmentWordCount;
-		return coversLastSegment || match.echoWordCount >= REPETITION_WORD_COUNT;
+			match.echoWordCount >= REPETITION_WORD_RATIO * expectedWordCount;
+		return coversEndOfReply || match.echoWordCount >= REPETITION_WORD_COUNT;
 	}
 
 	function findEcho(heardWords: readonly string[]): EchoMatch {
@@ -48,7 +54,7 @@ export function createEchoFilter(): EchoFilter {
 
 	return {
 		addSpokenText(text) {
-			if (playbackEndMs !== undefined) forgetReply();
+			if (playbackEndMs !== undefined) clearSpokenWords();
 			const words = splitWords(text);
 			spokenWords.push(...words);
 			lastSegmentWordCount = words.length;
@@ -57,11 +63,11 @@ export function createEchoFilter(): EchoFilter {
 			playbackEndMs ??= Date.now();
 		},
 		classifyWords(heardWords) {
-			if (playbackEndMs !== undefined && Date.now() - playbackEndMs > ECHO_WINDOW_MS) forgetReply();
-			const { echoWordCount, isUserSpeech, ...match } = findEcho(heardWords);
+			if (playbackEndMs !== undefined && Date.now() - playbackEndMs > ECHO_WINDOW_MS) clearSpokenWords();
+			const match = findEcho(heardWords);
 			nextSpokenIndex = match.nextSpokenIndex;
-			return { echoWordCount, isUserSpeech };
+			return { echoWordCount: match.echoWordCount, isUserSpeech: match.isUserSpeech };
 		},
-		isEchoAudible: () => nextSpokenIndex !== undefined,
+		isEchoAudible,
 	};
 }
