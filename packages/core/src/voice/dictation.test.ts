@@ -34,6 +34,16 @@ it("releases the microphone after 20 s without words", async () => {
 	expect(recognizer.isListening.getValue()).toBe(false);
 });
 
+it("does not count an empty result as words", async () => {
+	const { recognizer } = await startTestDictation();
+
+	jest.advanceTimersByTime(10_000);
+	recognizer.emitEvent({ type: "result", text: "", isFinal: true });
+	jest.advanceTimersByTime(10_000);
+
+	expect(recognizer.isListening.getValue()).toBe(false);
+});
+
 it("ends with the reason of a failure", async () => {
 	const { recognizer, dictation, onFailure } = await startTestDictation();
 

@@ -55,7 +55,8 @@ export function createDictation(store: AppStore, recognizer: SpeechRecognizer): 
 			}
 			if (event.type === "level") microphoneLevel.setValue(event.level);
 			if (event.type === "result") {
-				restartInactivityTimer();
+				// A recognizer that restarts after silence closes each segment with an empty result.
+				if (event.text !== "") restartInactivityTimer();
 				transcript.applyResult(event);
 				onText(joinTexts(initialText, transcript.getText()));
 			}
