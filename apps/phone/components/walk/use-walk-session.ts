@@ -4,6 +4,7 @@ import { useEffect, useState } from "react";
 import { useClient } from "../../hooks/use-client";
 import { useServices } from "../../hooks/use-services";
 import { describeReplyError } from "../chat/describe-reply-error";
+import { createUnsentSpeechWriter } from "./unsent-speech-writer";
 
 /** Runs a session while the screen is mounted, and pauses it when another screen opens above. */
 export function useWalkSession(conversationId: string): WalkSession | undefined {
@@ -24,6 +25,7 @@ export function useWalkSession(conversationId: string): WalkSession | undefined 
 			audio: voice.walkAudio,
 			describeError: (errorCode) => describeReplyError(client, errorCode),
 		});
+		startedSession.unsentText.subscribe(createUnsentSpeechWriter(client.database, conversationId));
 		setSession(startedSession);
 		return startedSession.endWalk;
 	}, [client, voice, conversationId]);

@@ -30,30 +30,31 @@ export function WalkScreen({ conversationId }: { conversationId: string }): Reac
 	);
 }
 
-function WalkContent({
-	conversationId,
-	session,
-}: {
+interface WalkContentProps {
 	conversationId: string;
 	session: WalkSession;
-}): ReactElement {
+}
+
+function WalkContent({ conversationId, session }: WalkContentProps): ReactElement {
 	const state = useObservable(session.state);
 	const paddingTop = useSafeAreaInsets().top + SPACING.md;
 	const paddingBottom = useBottomPadding();
-	// Without a provider that can answer, the user would talk in vain.
-	const [isPickerOpen, setIsPickerOpen] = useState(useSendBlocker() !== undefined);
+	const isSendBlocked = useSendBlocker() !== undefined;
+	const [isPickerOpen, setIsPickerOpen] = useState(isSendBlocked);
 	const openPicker = (): void => setIsPickerOpen(true);
 	const isPaused = state.status === "paused";
 	const handleTap = isPaused ? session.resumeWalk : session.interruptReply;
 
-	function endWalk(): void {
-		session.endWalk();
-		navigateBack();
-	}
-
 	function showChat(): void {
 		session.endWalk();
 		router.dismissTo({ pathname: "/chat/[conversationId]", params: { conversationId } });
+	}
+
+	function endWalk(): void {
+		session.endWalk();
+		// The chat's composer holds any words that were not sent.
+		if (session.unsentText.getValue() === "") navigateBack();
+		else showChat();
 	}
 
 	if (isPaused && isSetupProblem(state.reason)) {

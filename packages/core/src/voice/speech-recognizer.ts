@@ -8,11 +8,16 @@ export type RecognitionFailure =
 	| "audio_interrupted"
 	| "recognition_failed";
 
+/** `text` replaces the open segment. A final result closes it, and the next segment starts empty. */
+export interface RecognitionResult {
+	text: string;
+	isFinal: boolean;
+}
+
 export type RecognitionEvent =
 	/** The microphone delivers audio. Emitted once. */
 	| { type: "started" }
-	/** `text` replaces the open segment. A final result closes it, and the next segment starts empty. */
-	| { type: "result"; text: string; isFinal: boolean }
+	| ({ type: "result" } & RecognitionResult)
 	/** Optional. Repeated while a voice is audible, so that the silence window starts when the voice ends. */
 	| { type: "voiceActivity" }
 	/** The microphone level, from 0 to 1. */

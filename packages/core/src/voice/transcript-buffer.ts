@@ -1,3 +1,4 @@
+import type { RecognitionResult } from "./speech-recognizer";
 import { joinTexts, removeLeadingWords, splitWords } from "./words";
 
 /** How far a revision can move the last consumed word, nearest first. */
@@ -8,7 +9,7 @@ const ANCHOR_OFFSETS = [0, -1, 1, -2, 2];
  * can grow or be revised after part of it was sent.
  */
 export interface TranscriptBuffer {
-	applyResult(result: { text: string; isFinal: boolean }): void;
+	applyResult(result: RecognitionResult): void;
 	getText(): string;
 	consumeWords(wordCount: number): void;
 	consumeAllWords(): void;

@@ -71,16 +71,23 @@ describe("interrupting", () => {
 		expect(walk.getState()).toEqual({ status: "listening", transcript: "What about Monday?" });
 	});
 
-	it("stops the stream, and sends the interruption without the echo", async () => {
+	it("stops the stream as soon as speech is recognized", async () => {
+		const walk = await startTestWalk();
+		await walk.askQuestion("What now?", UNFINISHED_REPLY);
+
+		walk.controls.sayPhrase("What about Monday?");
+		await jest.advanceTimersByTimeAsync(0);
+
+		expect(walk.requests[0].signal.aborted).toBe(true);
+	});
+
+	it("sends the interruption without the echo", async () => {
 		const walk = await startTestWalk();
 		await walk.askQuestion("What now?", UNFINISHED_REPLY);
 
 		await walk.askQuestion("The tile museum what about Monday?");
 
-		expect((await walk.listMessages()).slice(1, 3)).toEqual([
-			"assistant (stopped): The tile museum is perfect for a wet morning. It",
-			"user (done): what about Monday?",
-		]);
+		expect(await walk.listMessages()).toContain("user (done): what about Monday?");
 	});
 
 	it("works by tap", async () => {

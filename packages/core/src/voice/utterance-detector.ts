@@ -1,6 +1,7 @@
 import { MAX_MESSAGE_LENGTH } from "../limits";
 import type { AppStore } from "../store/schema";
 import type { EchoFilter } from "./echo-filter";
+import type { RecognitionResult } from "./speech-recognizer";
 import { createTranscriptBuffer } from "./transcript-buffer";
 import { getSilenceTimeoutMs } from "./voice-settings";
 import type { WalkStatus } from "./walk-state";
@@ -10,7 +11,7 @@ import { isFillerWord, isOnlyStopCommand, joinTexts, splitWords } from "./words"
 const STABLE_TRANSCRIPT_DELAY_MS = 300;
 const SILENT_TURN_DURATION_MS = 20_000;
 const MAX_SILENT_TURN_COUNT = 3;
-/** Speech with no pause is sent before it outgrows a message. */
+/** Speech with no pause is sent before it exceeds MAX_MESSAGE_LENGTH. */
 const MAX_UTTERANCE_LENGTH = MAX_MESSAGE_LENGTH - 500;
 
 interface UtteranceDetectorOptions {
@@ -20,7 +21,7 @@ interface UtteranceDetectorOptions {
 	/** The user spoke during Thinking or Speaking. The handler calls `beginUtterance`. */
 	onInterruption(): void;
 	onTranscriptChange(text: string): void;
-	/** `text` is what `onUtteranceEnd` will receive, unless the user goes on. */
+	/** `text` is what `onUtteranceEnd` will receive, unless more words follow. */
 	onTranscriptStable(text: string): void;
 	/** With `isExtension`, `text` starts with the `earlierText` of `beginUtterance`. */
 	onUtteranceEnd(text: string, isExtension: boolean): void;
@@ -31,8 +32,10 @@ interface UtteranceDetectorOptions {
 export interface UtteranceDetector {
 	/** Starts a listening period. `earlierText` is the first part of a turn that the user is extending. */
 	beginUtterance(earlierText: string): void;
-	handleResult(result: { text: string; isFinal: boolean }): void;
+	handleResult(result: RecognitionResult): void;
 	handleVoiceActivity(): void;
+	/** Returns the words that the end of the silence window would send, without `earlierText`. */
+	getPendingText(): string;
 	/** Cancels the timers and discards the transcript of the recognition session. */
 	resetDetector(): void;
 }
@@ -47,6 +50,10 @@ function createUtterance(earlierText: string): Utterance {
 	return { earlierText, text: "", isInterruption: false };
 }
 
+function hasContentWords(text: string): boolean {
+	return !splitWords(text).every(isFillerWord);
+}
+
 export function createUtteranceDetector(options: UtteranceDetectorOptions): UtteranceDetector {
 	const { store, echoFilter, getStatus } = options;
 	let transcript = createTranscriptBuffer();
@@ -59,14 +66,14 @@ export function createUtteranceDetector(options: UtteranceDetectorOptions): Utte
 		for (const timer of [stabilityTimer, silenceTimer, inactivityTimer]) clearTimeout(timer);
 	}
 
-	function isMessage(): boolean {
-		if (getStatus() !== "listening" || splitWords(utterance.text).every(isFillerWord)) return false;
+	function isSendable(): boolean {
+		if (getStatus() !== "listening" || !hasContentWords(utterance.text)) return false;
 		return !(utterance.isInterruption && isOnlyStopCommand(splitWords(transcript.getText())));
 	}
 
 	function endUtterance(): void {
 		const { text, earlierText } = utterance;
-		const shouldSend = isMessage();
+		const shouldSend = isSendable();
 		clearTimers();
 		transcript.consumeAllWords();
 		utterance = createUtterance("");
@@ -81,7 +88,7 @@ export function createUtteranceDetector(options: UtteranceDetectorOptions): Utte
 
 	function reportStableTranscript(): void {
 		// An extended turn replaces its question, so a context that is prepared now could not match.
-		if (isMessage() && utterance.earlierText === "") options.onTranscriptStable(utterance.text);
+		if (isSendable() && utterance.earlierText === "") options.onTranscriptStable(utterance.text);
 	}
 
 	function updateUtterance(): void {
@@ -107,12 +114,11 @@ export function createUtteranceDetector(options: UtteranceDetectorOptions): Utte
 		updateUtterance();
 	}
 
-	function handleResult(result: { text: string; isFinal: boolean }): void {
+	function handleResult(result: RecognitionResult): void {
 		transcript.applyResult(result);
 		const { echoWordCount, isUserSpeech } = echoFilter.classifyWords(splitWords(transcript.getText()));
 		transcript.consumeWords(echoWordCount);
-		const isContinuation =
-			getStatus() === "thinking" && !splitWords(transcript.getText()).every(isFillerWord);
+		const isContinuation = getStatus() === "thinking" && hasContentWords(transcript.getText());
 		const isBargeIn = getStatus() === "speaking" && isUserSpeech;
 		if (isBargeIn && !store.getValue("isVoiceInterruptEnabled")) {
 			transcript.consumeAllWords();
@@ -129,6 +135,7 @@ export function createUtteranceDetector(options: UtteranceDetectorOptions): Utte
 		handleVoiceActivity() {
 			if (utterance.text !== "") restartSilenceTimer();
 		},
+		getPendingText: () => (isSendable() ? transcript.getText() : ""),
 		resetDetector() {
 			clearTimers();
 			transcript = createTranscriptBuffer();

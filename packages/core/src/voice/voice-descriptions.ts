@@ -1,5 +1,5 @@
 import type { ErrorDescription } from "../chat/error-descriptions";
-import type { PauseReason, WalkStatus } from "./walk-state";
+import type { PausedState, PauseReason, WalkStatus } from "./walk-state";
 
 export const VOICE_PREVIEW_TEXT = "Hi, I’m Amble. This is how I’ll sound on our walks.";
 
@@ -55,4 +55,24 @@ export function describePauseReason(reason: PauseReason, deviceName = "this devi
 		},
 	};
 	return descriptions[reason];
+}
+
+function formatAnnouncement({ title, detail }: ErrorDescription): string {
+	return `${title}. ${detail}`;
+}
+
+/** Returns the text to speak for an error that can occur while the screen is out of sight, else undefined. */
+export function getPauseAnnouncement(
+	state: PausedState,
+	describeError: (errorCode: string) => ErrorDescription,
+): string | undefined {
+	switch (state.reason) {
+		case "reply_failed":
+			return formatAnnouncement(describeError(state.errorCode));
+		case "microphone_unavailable":
+		case "recognition_failed":
+			return formatAnnouncement(describePauseReason(state.reason));
+		default:
+			return undefined;
+	}
 }

@@ -73,7 +73,19 @@ describe("pausing", () => {
 		expect(walk.speechSynthesizer.spokenTexts).toEqual([]);
 	});
 
-	it("follows a missing voice", async () => {
+	it.each([
+		["recognition_failed", ["Listening stopped. Speech recognition had a problem. Try again."]],
+		["audio_interrupted", []],
+	])("for %s announces %j", async (reason, expectedTexts) => {
+		const walk = await startTestWalk();
+
+		walk.speechRecognizer.emitEvent({ type: "failed", reason });
+		await jest.advanceTimersByTimeAsync(0);
+
+		expect(walk.speechSynthesizer.spokenTexts).toEqual(expectedTexts);
+	});
+
+	it("occurs when no voice is installed", async () => {
 		const walk = await startTestWalk();
 		walk.speechSynthesizer.setHasVoices(false);
 
@@ -84,7 +96,7 @@ describe("pausing", () => {
 });
 
 describe("ending", () => {
-	it("releases the microphone and the audio session, and leaves no timer", async () => {
+	it("releases the microphone and the audio session", async () => {
 		const walk = await startTestWalk();
 		await walk.askQuestion("How far?", ["It is two miles."]);
 
@@ -92,6 +104,14 @@ describe("ending", () => {
 
 		expect(walk.speechRecognizer.isListening.getValue()).toBe(false);
 		expect(walk.walkAudio.isSessionHeld()).toBe(false);
+	});
+
+	it("leaves no timer", async () => {
+		const walk = await startTestWalk();
+		await walk.askQuestion("How far?", ["It is two miles."]);
+
+		walk.session.endWalk();
+
 		expect(jest.getTimerCount()).toBe(0);
 	});
 

@@ -5,7 +5,9 @@ import { createObservable, type Observable } from "../utilities/observable";
 import type { Caption } from "./lip-sync";
 import type { RecognitionEvent, SpeechRecognizer, StopRecognition } from "./speech-recognizer";
 import type { SpeechSynthesizer } from "./speech-synthesizer";
+import { createUnsentSpeech } from "./unsent-speech";
 import { createUtteranceDetector } from "./utterance-detector";
+import { getPauseAnnouncement } from "./voice-descriptions";
 import type { ReleaseSession, WalkAudio } from "./walk-audio";
 import { createWalkSpeech } from "./walk-speech";
 import type { PausedState, PauseReason, WalkState } from "./walk-state";
@@ -28,6 +30,11 @@ export interface WalkSession {
 	caption: Observable<Caption>;
 	mouthAmplitude: Observable<number>;
 	microphoneLevel: Observable<number>;
+	/**
+	 * The words that a pause cut off and the questions that were refused, for the app to keep in the composer.
+	 * It can still change after `endWalk`, if a question was being stored then.
+	 */
+	unsentText: Observable<string>;
 	interruptReply(): void;
 	pauseWalk(): void;
 	resumeWalk(): void;
@@ -41,9 +48,15 @@ export function startWalkSession(dependencies: WalkDependencies): WalkSession {
 	const state = createObservable<WalkState>({ status: "listening", transcript: "" });
 	const microphoneLevel = createObservable(0);
 	const { speechQueue, lipSync, echoFilter, announceText } = createWalkSpeech(store, synthesizer);
-	const turns = createWalkTurns(chat, conversationId, speechQueue, handleReplyEnd);
+	const unsentSpeech = createUnsentSpeech();
+	const turns = createWalkTurns({
+		chat,
+		conversationId,
+		speechQueue,
+		unsentSpeech,
+		onReplyEnd: handleReplyEnd,
+	});
 	let capture: { stopListening: StopRecognition; releaseSession: ReleaseSession } | undefined;
-	let question = "";
 	let hasEnded = false;
 
 	const detector = createUtteranceDetector({
@@ -52,22 +65,22 @@ export function startWalkSession(dependencies: WalkDependencies): WalkSession {
 		getStatus: () => state.getValue().status,
 		onInterruption() {
 			turns.stopReply();
-			enterListening(state.getValue().status === "thinking" ? question : "");
+			enterListening(state.getValue().status === "thinking" ? turns.getLastQuestion() : "");
 		},
 		onTranscriptChange: (transcript) => state.setValue({ status: "listening", transcript }),
 		onTranscriptStable: (expectedText) => chat.prepareReply(conversationId, { isSpoken: true, expectedText }),
-		onUtteranceEnd(text, isExtension) {
-			question = text;
+		onUtteranceEnd(question, isExtension) {
 			state.setValue({ status: "thinking", question });
-			if (isExtension) turns.replaceQuestion(text);
-			else turns.sendQuestion(text);
+			if (isExtension) turns.replaceQuestion(question);
+			else turns.sendQuestion(question);
 		},
 		onInactivity: () => pauseForReason("inactivity"),
 	});
 
 	speechQueue.subscribe((event) => {
-		const isThinking = state.getValue().status === "thinking";
-		if (event.type === "started" && isThinking) state.setValue({ status: "speaking", question });
+		if (event.type === "started" && state.getValue().status === "thinking") {
+			state.setValue({ status: "speaking", question: turns.getLastQuestion() });
+		}
 		if (event.type === "failed") pauseForReason(event.reason);
 	});
 
@@ -82,6 +95,7 @@ export function startWalkSession(dependencies: WalkDependencies): WalkSession {
 
 	function handleReplyEnd(errorCode: string | undefined): void {
 		if (errorCode !== undefined) {
+			const question = turns.getLastQuestion();
 			void enterPaused({ status: "paused", reason: "reply_failed", errorCode, question });
 			return;
 		}
@@ -106,13 +120,14 @@ export function startWalkSession(dependencies: WalkDependencies): WalkSession {
 		};
 	}
 
-	/** The caller releases the audio session, which has to outlast the last sound. */
+	/** The caller releases the audio session, which must stay active until the last sound has ended. */
 	function stopCapture(pausedState: PausedState): ReleaseSession | undefined {
 		if (!capture) return undefined;
 		const { stopListening, releaseSession } = capture;
 		capture = undefined;
 		turns.muteReply();
 		stopListening();
+		unsentSpeech.addUtterance(detector.getPendingText());
 		detector.resetDetector();
 		chat.cancelPreparation();
 		microphoneLevel.setValue(0);
@@ -130,10 +145,8 @@ export function startWalkSession(dependencies: WalkDependencies): WalkSession {
 		const releaseSession = stopCapture(pausedState);
 		if (!releaseSession) return;
 		await audio.playCue("paused");
-		if (pausedState.reason === "reply_failed" && state.getValue() === pausedState) {
-			const { title, detail } = dependencies.describeError(pausedState.errorCode);
-			await announceText(`${title}. ${detail}`);
-		}
+		const announcement = getPauseAnnouncement(pausedState, dependencies.describeError);
+		if (announcement && state.getValue() === pausedState) await announceText(announcement);
 		releaseSession();
 	}
 
@@ -154,6 +167,7 @@ export function startWalkSession(dependencies: WalkDependencies): WalkSession {
 		caption: lipSync.caption,
 		mouthAmplitude: lipSync.mouthAmplitude,
 		microphoneLevel,
+		unsentText: unsentSpeech.text,
 		interruptReply() {
 			const { status } = state.getValue();
 			if (status !== "thinking" && status !== "speaking") return;
@@ -166,7 +180,7 @@ export function startWalkSession(dependencies: WalkDependencies): WalkSession {
 			const currentState = state.getValue();
 			if (currentState.status !== "paused" || currentState.reason !== "reply_failed") return;
 			startCapture();
-			state.setValue({ status: "thinking", question });
+			state.setValue({ status: "thinking", question: currentState.question });
 			turns.retryQuestion();
 		},
 		endWalk() {
