@@ -4,8 +4,9 @@ import { QrScanner, requestCameraPermission } from "./qr-scanner";
 
 jest.mock("expo-camera", () => ({
 	CameraView: "CameraView",
-	Camera: { requestCameraPermissionsAsync: jest.fn() },
+	Camera: { getCameraPermissionsAsync: jest.fn(), requestCameraPermissionsAsync: jest.fn() },
 }));
+beforeEach(() => jest.clearAllMocks());
 
 it("reports the text of a scanned code", () => {
 	const onScan = jest.fn();
@@ -20,7 +21,16 @@ it.each([
 	[true, "granted"],
 	[false, "denied"],
 ])("maps granted %s to the permission %s", async (granted, expectedPermission) => {
+	Camera.getCameraPermissionsAsync.mockResolvedValue({ granted: false });
 	Camera.requestCameraPermissionsAsync.mockResolvedValue({ granted });
 
 	expect(await requestCameraPermission()).toBe(expectedPermission);
+});
+
+it("does not request a permission that is already granted", async () => {
+	Camera.getCameraPermissionsAsync.mockResolvedValue({ granted: true });
+
+	await requestCameraPermission();
+
+	expect(Camera.requestCameraPermissionsAsync).not.toHaveBeenCalled();
 });

@@ -9,7 +9,9 @@ function toCameraPermission({ granted }: PermissionResponse): CameraPermission {
 	return granted ? "granted" : "denied";
 }
 
+/** On Android, requesting even a granted permission pauses the activity, which would engage App lock. */
 export async function requestCameraPermission(): Promise<CameraPermission> {
+	if ((await getCameraPermission()) === "granted") return "granted";
 	return toCameraPermission(await Camera.requestCameraPermissionsAsync());
 }
 

@@ -9,13 +9,21 @@ const MIN_ANDROID_API_LEVEL = 33;
 
 let permissionRequest: Promise<boolean> | undefined;
 
+export async function hasMicrophonePermission(): Promise<boolean> {
+	return (await ExpoSpeechRecognitionModule.getMicrophonePermissionsAsync()).granted;
+}
+
+/** On Android, requesting even a granted permission pauses the activity, which would engage App lock. */
+async function requestPermissionIfMissing(): Promise<boolean> {
+	if (await hasMicrophonePermission()) return true;
+	return (await ExpoSpeechRecognitionModule.requestMicrophonePermissionsAsync()).granted;
+}
+
 /** Concurrent calls share one prompt. Speech recognition authorization, which allows server use, is never requested. */
 export function requestMicrophonePermission(): Promise<boolean> {
-	permissionRequest ??= ExpoSpeechRecognitionModule.requestMicrophonePermissionsAsync()
-		.then((permission) => permission.granted)
-		.finally(() => {
-			permissionRequest = undefined;
-		});
+	permissionRequest ??= requestPermissionIfMissing().finally(() => {
+		permissionRequest = undefined;
+	});
 	return permissionRequest;
 }
 

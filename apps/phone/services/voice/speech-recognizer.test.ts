@@ -61,7 +61,22 @@ describe.each(["ios", "android"])("on %s", (platform) => {
 		]);
 	});
 
+	it("does not request a permission that is already granted", async () => {
+		await startRecognition();
+
+		expect(nativeRecognizer.requestMicrophonePermissionsAsync).not.toHaveBeenCalled();
+	});
+
+	it("starts after the user grants the microphone permission", async () => {
+		nativeRecognizer.getMicrophonePermissionsAsync.mockResolvedValue({ granted: false });
+
+		await startRecognition();
+
+		expect(nativeRecognizer.start).toHaveBeenCalledTimes(1);
+	});
+
 	it("does not start without the microphone permission", async () => {
+		nativeRecognizer.getMicrophonePermissionsAsync.mockResolvedValue({ granted: false });
 		nativeRecognizer.requestMicrophonePermissionsAsync.mockResolvedValue({ granted: false });
 
 		const { events } = await startRecognition();

@@ -5,7 +5,12 @@ import { ExpoSpeechRecognitionModule } from "expo-speech-recognition";
 import { Platform } from "react-native";
 import type { AudioSession } from "./audio-session";
 import { runNativeRecognition } from "./native-recognition";
-import { listLanguages, requestMicrophonePermission, resolveLocale } from "./recognition-availability";
+import {
+	hasMicrophonePermission,
+	listLanguages,
+	requestMicrophonePermission,
+	resolveLocale,
+} from "./recognition-availability";
 import type { PhoneSpeechRecognizer } from "./voice-services";
 
 /** A session that ends sooner than this has failed, and is restarted with backoff. */
@@ -13,7 +18,7 @@ const MIN_SESSION_DURATION_MS = 2_000;
 const MAX_FAILED_SESSION_COUNT = 4;
 const BACKOFF_STEP_MS = 300;
 
-type Listener = (event: RecognitionEvent) => void;
+type RecognitionListener = (event: RecognitionEvent) => void;
 
 export function createSpeechRecognizer(
 	audioSession: AudioSession,
@@ -25,7 +30,7 @@ export function createSpeechRecognizer(
 	async function runSessions(
 		locale: string,
 		signal: AbortSignal,
-		listener: Listener,
+		listener: RecognitionListener,
 	): Promise<RecognitionFailure> {
 		let failedSessionCount = 0;
 		while (!signal.aborted && failedSessionCount < MAX_FAILED_SESSION_COUNT) {
@@ -43,7 +48,7 @@ export function createSpeechRecognizer(
 	async function recognizeUntilFailure(
 		language: string,
 		signal: AbortSignal,
-		listener: Listener,
+		listener: RecognitionListener,
 	): Promise<RecognitionFailure> {
 		const { locale, blocker } = await resolveLocale(language || deviceLanguage);
 		if (blocker) return blocker;
@@ -83,8 +88,7 @@ export function createSpeechRecognizer(
 		async findBlocker(language) {
 			try {
 				const { blocker } = await resolveLocale(language || deviceLanguage);
-				const { granted } = await ExpoSpeechRecognitionModule.getMicrophonePermissionsAsync();
-				return blocker ?? (granted ? undefined : "permission_denied");
+				return blocker ?? ((await hasMicrophonePermission()) ? undefined : "permission_denied");
 			} catch {
 				return "recognition_failed";
 			}

@@ -52,6 +52,7 @@ it.each([
 ])(
 	"on %s with the microphone permission %s, starts %d services",
 	async (platform, granted, expectedCount) => {
+		nativeRecognizer.getMicrophonePermissionsAsync.mockResolvedValue({ granted: false });
 		nativeRecognizer.requestMicrophonePermissionsAsync.mockResolvedValue({ granted });
 
 		await acquireSession(platform);
