@@ -1,5 +1,5 @@
 import { setImmediate } from "node:timers/promises";
-import { DeviceEventEmitter, NativeModules } from "react-native";
+import { AppState, DeviceEventEmitter, NativeModules } from "react-native";
 
 // Only the native module is replaced. As on iOS, its states lack `isInternetReachable`, which starts the probe.
 Object.assign(NativeModules.RNCNetInfo, {
@@ -54,4 +54,15 @@ it("ignores a change of signal strength", async () => {
 	emitNativeState({ type: "wifi", isConnected: true, details: { ipAddress: "192.0.2.1", strength: 40 } });
 
 	expect(listener).toHaveBeenCalledTimes(1);
+});
+
+it("reads the network again on return to the foreground", async () => {
+	const listener = await subscribeToNetwork();
+	emitNativeState({ type: "none", isConnected: false, details: null });
+	const [, emitAppState] = AppState.addEventListener.mock.lastCall;
+
+	emitAppState("active");
+	await setImmediate();
+
+	expect(listener).toHaveBeenLastCalledWith({ isOnline: true });
 });

@@ -1,5 +1,6 @@
 import type { NetworkMonitor } from "@amble/core/services";
 import NetInfo, { type NetInfoState } from "@react-native-community/netinfo";
+import { foregroundMonitor } from "./foreground-monitor";
 
 /** Equal for two states that differ only in properties such as the signal strength. */
 function getNetworkId({ type, isConnected, details }: NetInfoState): string {
@@ -10,6 +11,10 @@ function getNetworkId({ type, isConnected, details }: NetInfoState): string {
 export function createNetworkMonitor(): NetworkMonitor {
 	// By default, NetInfo polls a Google server on iOS. `configure` removes all listeners, so it comes first.
 	NetInfo.configure({ reachabilityShouldRun: () => false });
+	// iOS sends no network event to a suspended app.
+	foregroundMonitor.subscribe(({ isForeground }) => {
+		if (isForeground) void NetInfo.refresh();
+	});
 	return {
 		subscribe(listener) {
 			let lastNetworkId: string | undefined;
