@@ -51,6 +51,7 @@ export function createFakeSpeechRecognizer(): FakeSpeechRecognizer {
 			if (blocker) emitEvent({ type: "failed", reason: blocker });
 		},
 		startRecognition(_language, listener) {
+			// A distinct function identifies this session, also if the caller reuses `listener`.
 			const sessionListener = (event: RecognitionEvent): void => listener(event);
 			activeListener = sessionListener;
 			void Promise.resolve().then(() => {

@@ -52,7 +52,7 @@ function playScript(recognizer: FakeSpeechRecognizer, synthesizer: FakeSpeechSyn
 	});
 }
 
-/** With `isScripted`, the recognizer holds a short conversation unaided. */
+/** With `isScripted`, the recognizer emits `SCRIPT_PHRASES`, one for each turn. */
 export function createFakeVoiceServices({ isScripted = false } = {}): FakeVoiceServices {
 	const speechRecognizer = createFakeSpeechRecognizer();
 	const speechSynthesizer = createFakeSpeechSynthesizer();

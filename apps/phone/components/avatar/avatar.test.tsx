@@ -65,12 +65,6 @@ it("does not draw on an unfocused screen", () => {
 	expect(frameCallback.setActive).toHaveBeenLastCalledWith(false);
 });
 
-it("does not draw while isActive is false", () => {
-	render(<Avatar size={160} pose="idle" isActive={false} />);
-
-	expect(frameCallback.setActive).toHaveBeenLastCalledWith(false);
-});
-
 it.each([
 	["listening", false],
 	["speaking", true],

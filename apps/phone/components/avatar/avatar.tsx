@@ -13,13 +13,11 @@ interface AvatarProps {
 	pose: AvatarPose;
 	/** From 0 to 1. It opens the mouth in the speaking pose only. */
 	mouthAmplitude?: SharedValue<number>;
-	/** False stops the animation, as an unfocused screen and a backgrounded app also do. */
-	isActive?: boolean;
 }
 
-export function Avatar({ size, pose, mouthAmplitude, isActive = true }: AvatarProps): ReactElement {
+export function Avatar({ size, pose, mouthAmplitude }: AvatarProps): ReactElement {
 	const isScreenVisible = useIsScreenVisible();
-	const frame = useAvatarFrame({ pose, mouthAmplitude, isAnimated: isActive && isScreenVisible });
+	const frame = useAvatarFrame({ pose, mouthAmplitude, isAnimated: isScreenVisible });
 	const pointsPerUnit = size / AVATAR_BOUNDS.width;
 
 	return (

@@ -14,7 +14,7 @@ const PRIVACY_OPTIONS = {
 	prepareDatabase: (database) => storeTestConversation(database, ["Hello"]),
 };
 
-describe("where words have gone", () => {
+describe("the destination list", () => {
 	it("says that no prompt has left a phone with no desktop or vendor", async () => {
 		await renderPhoneApp(PRIVACY_OPTIONS);
 

@@ -7,8 +7,10 @@ import type { SetupProblem } from "./voice-problems";
 
 interface SetupAction {
 	label: string;
+	/** Every other action opens another screen or app. */
+	isDownload?: boolean;
 	isBusy?: boolean;
-	onPress(): void;
+	runAction(): void;
 }
 
 /** Returns the next step for `problem`, or undefined if the phone offers none. */
@@ -34,10 +36,15 @@ export function useSetupAction(
 
 	if (problem === "recognition_unsupported") return undefined;
 	if (problem === "language_unsupported") {
-		return { label: "Choose a language", onPress: () => router.push("/settings/voice") };
+		return { label: "Choose a language", runAction: () => router.push("/settings/voice") };
 	}
 	if (problem === "language_missing" && voice.speechRecognizer.downloadLanguage) {
-		return { label: "Download language", isBusy: isDownloading, onPress: () => void downloadLanguage() };
+		return {
+			label: "Download language",
+			isDownload: true,
+			isBusy: isDownloading,
+			runAction: () => void downloadLanguage(),
+		};
 	}
-	return { label: "Open Settings", onPress: () => void openSystemSettings() };
+	return { label: "Open Settings", runAction: () => void openSystemSettings() };
 }

@@ -15,10 +15,10 @@ const BARS = [
 	{ gain: 0.4, stiffness: 180 },
 ];
 const BAR_DAMPING = 22;
-/** Fractions of the meter's size. */
-const BAR_WIDTH = 0.11;
-const BAR_GAP = 0.05;
-const BAR_GROWTH = 0.68;
+/** Relative to the size of the meter. */
+const BAR_WIDTH_FRACTION = 0.11;
+const BAR_GAP_FRACTION = 0.05;
+const BAR_GROWTH_FRACTION = 0.68;
 
 interface LevelMeterProps {
 	size: number;
@@ -31,7 +31,7 @@ export function LevelMeter({ size, level, isDimmed }: LevelMeterProps): ReactEle
 	return (
 		<View
 			testID="level-meter"
-			style={[styles.meter, { height: size, gap: size * BAR_GAP }, isDimmed && styles.dimmed]}
+			style={[styles.meter, { height: size, gap: size * BAR_GAP_FRACTION }, isDimmed && styles.dimmed]}
 		>
 			{BARS.map((bar) => (
 				<LevelBar key={bar.stiffness} {...bar} meterSize={size} level={sharedLevel} />
@@ -49,13 +49,13 @@ interface LevelBarProps {
 
 function LevelBar({ gain, stiffness, meterSize, level }: LevelBarProps): ReactElement {
 	const animatedStyle = useAnimatedStyle(() => {
-		const height = meterSize * (BAR_WIDTH + BAR_GROWTH * gain * level.get());
+		const height = meterSize * (BAR_WIDTH_FRACTION + BAR_GROWTH_FRACTION * gain * level.get());
 		return {
 			height: withSpring(height, { stiffness, damping: BAR_DAMPING, mass: 1, overshootClamping: true }),
 		};
 	});
 	return (
-		<Animated.View style={[styles.bar, { width: meterSize * BAR_WIDTH }, animatedStyle]}>
+		<Animated.View style={[styles.bar, { width: meterSize * BAR_WIDTH_FRACTION }, animatedStyle]}>
 			<AccentGradient />
 		</Animated.View>
 	);

@@ -59,7 +59,14 @@ export function SetupProblemScreen({
 			duskOpacity={duskOpacity}
 			actions={
 				<>
-					{setupAction && <Button size="large" {...setupAction} />}
+					{setupAction && (
+						<Button
+							label={setupAction.label}
+							size="large"
+							isBusy={setupAction.isBusy}
+							onPress={setupAction.runAction}
+						/>
+					)}
 					<Button
 						label="Back to chat"
 						variant={setupAction ? "ghost" : "primary"}

@@ -8,7 +8,7 @@ import { Avatar } from "../avatar/avatar";
 import { useSharedLevel } from "../voice/use-shared-level";
 import { LevelMeter } from "./level-meter";
 
-/** The height of the bars, the controls and a short transcript. The figure takes a share of the rest. */
+/** The height of the bars, the controls and a short transcript. HEIGHT_FRACTION applies to the rest. */
 const RESERVED_HEIGHT = 250;
 const COMPACT_RESERVED_HEIGHT = 410;
 const HEIGHT_FRACTION = 0.51;
@@ -25,7 +25,7 @@ const TAP_LABELS: Record<WalkStatus, string | undefined> = {
 interface WalkFigureProps {
 	session: WalkSession;
 	status: WalkStatus;
-	/** Leaves more room for the text below. */
+	/** Reserves more height for the text below. */
 	isCompact: boolean;
 	onPress: () => void;
 }

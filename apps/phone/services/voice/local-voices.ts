@@ -12,7 +12,7 @@ async function listSystemVoices(): Promise<Voice[]> {
 }
 
 /** Android names a voice by its id, such as `en-us-x-iol-local`. */
-function numberVoices(voices: readonly Voice[]): Voice[] {
+function assignNumberedNames(voices: readonly Voice[]): Voice[] {
 	return voices.map((voice) => {
 		const index = voices.filter(({ language }) => language === voice.language).indexOf(voice);
 		return { ...voice, name: `Voice ${index + 1}` };
@@ -27,5 +27,5 @@ export async function listLocalVoices(): Promise<Voice[]> {
 	const localVoices = voices.filter(({ id }) => localVoiceIds.includes(id));
 	// Google's engine also has `-language` aliases, which do not say which voice they resolve to.
 	const concreteVoices = localVoices.filter(({ id }) => !id.endsWith("-language"));
-	return numberVoices(concreteVoices.sort((first, second) => first.id.localeCompare(second.id)));
+	return assignNumberedNames(concreteVoices.sort((first, second) => first.id.localeCompare(second.id)));
 }

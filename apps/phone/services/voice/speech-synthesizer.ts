@@ -60,8 +60,8 @@ export function createSpeechSynthesizer(
 			}
 
 			void selectVoice(options).then((voiceOptions) => {
-				if (!voiceOptions) emitLastEvent({ type: "failed", reason: "voice_missing" });
 				if (!isActive) return;
+				if (!voiceOptions) return emitLastEvent({ type: "failed", reason: "voice_missing" });
 				Speech.speak(text, {
 					...voiceOptions,
 					rate: getSystemRate(options.rate),

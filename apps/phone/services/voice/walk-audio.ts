@@ -41,14 +41,19 @@ export function createWalkAudio(audioSession: AudioSession): WalkAudio {
 
 	return {
 		acquireSession() {
-			const releases = createEmitter();
-			const sessionEnd = new Promise<void>((resolve) => releases.subscribe(resolve));
-			releases.subscribe(audioSession.retainSession());
+			const releaseAudioSession = audioSession.retainSession();
+			let resolveSessionEnd: () => void;
+			const sessionEnd = new Promise<void>((resolve) => {
+				resolveSessionEnd = resolve;
+			});
 			sessionCount += 1;
 			// The conversation also works with the screen off.
 			keepScreenAwake(`walk-${sessionCount}`, sessionEnd).catch(() => undefined);
 			runWalkService?.(sessionEnd).catch(() => interruptions.emit("audio_interrupted"));
-			return releases.emit;
+			return () => {
+				resolveSessionEnd();
+				releaseAudioSession();
+			};
 		},
 		subscribeToInterruptions: interruptions.subscribe,
 		// iOS refuses playback during a call.

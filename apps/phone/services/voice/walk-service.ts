@@ -14,7 +14,7 @@ export function registerWalkService(): RunWalkService {
 
 	return async (sessionEnd) => {
 		latestSessionEnd = sessionEnd;
-		// The recognizer reports either obstacle.
+		// If either condition is false, the recognizer reports the failure.
 		if (isRecognitionSupported() && (await requestMicrophonePermission())) walkSessionModule.startService();
 	};
 }

@@ -8,6 +8,7 @@ const USER_WORD_COUNT = 2;
 const USER_WORD_COUNT_WITH_ECHO = 3;
 const UNSPACED_WORD_WEIGHT = 0.5;
 const NUMBER_NAMES = "zero one two three four five six seven eight nine ten eleven twelve".split(" ");
+/** The suffixes match "thirteen" to "nineteen" and "twenty" to "ninety". */
 const NUMERIC_WORD_PATTERN = new RegExp(
 	`\\d|(?:teen|[nrfxh]ty)$|^(?:${NUMBER_NAMES.join("|")}|hundred|thousand|million|point|percent|dollars?|cents?)$`,
 );
@@ -43,7 +44,7 @@ function getUserWordWeight(word: string, spokenWords: readonly string[]): number
 
 /**
  * Reads `heardWords` from the start. A word is echo if it continues the echo at `expectedIndex`, or if it and
- * its predecessor are adjacent in `spokenWords` from `startIndex` on. One shared word proves nothing.
+ * its predecessor are adjacent in `spokenWords` from `startIndex` on. A single shared word is not echo.
  */
 export function matchEcho(
 	heardWords: readonly string[],

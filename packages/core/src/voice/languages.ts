@@ -36,7 +36,8 @@ export function filterByLanguage<Item>(
 	tag: string,
 	getTag: (item: Item) => string,
 ): Item[] {
-	return [4, 3, 2, 1].flatMap((score) => items.filter((item) => getMatchScore(getTag(item), tag) === score));
+	const getScore = (item: Item): number => getMatchScore(getTag(item), tag);
+	return items.filter((item) => getScore(item) > 0).sort((left, right) => getScore(right) - getScore(left));
 }
 
 export function listVoicesForLanguage(voices: readonly Voice[], tag: string): Voice[] {

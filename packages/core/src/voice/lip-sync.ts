@@ -43,7 +43,7 @@ function getEnvelopeAmplitude(text: string, position: number): number {
 	const letterAmplitude = AMPLITUDES_BY_LETTER.find(([pattern]) => pattern.test(baseLetter))?.[1];
 	if (letterAmplitude !== undefined) return letterAmplitude;
 	if (/[\s\p{P}]/u.test(baseLetter)) return 0.1;
-	// Digits, other scripts and a voice that outlasts the estimate get an even syllable rhythm.
+	// Digits, other scripts and positions past the end of `text` get an even syllable rhythm.
 	const charactersPerSyllable = isUnspacedCharacter(baseLetter) ? 1 : 3;
 	return 0.15 + 0.7 * Math.abs(Math.sin((Math.PI * position) / charactersPerSyllable));
 }

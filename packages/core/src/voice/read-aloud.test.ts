@@ -10,13 +10,21 @@ function createTestReadAloud(overrides = {}) {
 	return { store, synthesizer, readAloud: createReadAloud(store, synthesizer) };
 }
 
-it("reads each sentence in order and then becomes inactive", () => {
+it("reads each sentence in order", () => {
 	const { synthesizer, readAloud } = createTestReadAloud();
 
 	readAloud.startReading("first", "**One.** Two.", jest.fn());
 	jest.runAllTimers();
 
 	expect(synthesizer.spokenTexts).toEqual(["One.", "Two."]);
+});
+
+it("becomes inactive after the last sentence", () => {
+	const { readAloud } = createTestReadAloud();
+
+	readAloud.startReading("first", "One.", jest.fn());
+	jest.runAllTimers();
+
 	expect(readAloud.activeId.getValue()).toBeUndefined();
 });
 

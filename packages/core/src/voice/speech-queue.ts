@@ -48,19 +48,31 @@ export function createSpeechQueue(store: AppStore, synthesizer: SpeechSynthesize
 		else events.emit({ type: "drained" });
 	}
 
-	function advanceQueue(): void {
+	function startUtterance(text: string): void {
 		const options = getSpeechOptions(store);
-		const text = stopUtterance ? undefined : queuedTexts.shift();
-		if (text !== undefined) {
-			timeoutTimer = setTimeout(
-				() => handleEvent(text, { type: "failed", reason: "synthesis_failed" }),
-				BASE_TIMEOUT_MS + (text.length * TIMEOUT_PER_CHARACTER_MS) / options.rate,
-			);
-			stopUtterance = synthesizer.speakText(text, options, (event) => handleEvent(text, event));
-		}
+		timeoutTimer = setTimeout(
+			() => handleEvent(text, { type: "failed", reason: "synthesis_failed" }),
+			BASE_TIMEOUT_MS + (text.length * TIMEOUT_PER_CHARACTER_MS) / options.rate,
+		);
+		stopUtterance = synthesizer.speakText(text, options, (event) => handleEvent(text, event));
+	}
+
+	function prepareNextText(): void {
 		const [nextText] = queuedTexts;
-		if (nextText !== undefined && nextText !== preparedText) synthesizer.prepareText?.(nextText, options);
+		if (nextText !== undefined && nextText !== preparedText) {
+			synthesizer.prepareText?.(nextText, getSpeechOptions(store));
+		}
 		preparedText = nextText;
+	}
+
+	function isIdle(): boolean {
+		return stopUtterance === undefined;
+	}
+
+	function advanceQueue(): void {
+		const text = isIdle() ? queuedTexts.shift() : undefined;
+		if (text !== undefined) startUtterance(text);
+		prepareNextText();
 	}
 
 	return {
@@ -69,7 +81,7 @@ export function createSpeechQueue(store: AppStore, synthesizer: SpeechSynthesize
 			advanceQueue();
 		},
 		stopSpeech,
-		isIdle: () => stopUtterance === undefined,
+		isIdle,
 		subscribe: events.subscribe,
 	};
 }

@@ -58,7 +58,7 @@ export function createSpeechSegmenter(): SpeechSegmenter {
 		const segments: string[] = [];
 		for (let segment = takeSegment(); segment !== undefined; segment = takeSegment()) {
 			segments.push(...(segment.match(MAX_LENGTH_PART_PATTERN) ?? []));
-			isFirstSegment &&= segment === "";
+			if (segment !== "") isFirstSegment = false;
 		}
 		return segments;
 	}

@@ -49,7 +49,7 @@ function applyOpacity(placement: PartPlacement, opacity: number): PartPlacement 
  * `whole` is always behind the head. As the cup turns toward the viewer, `base` widens from zero in front of
  * the head, and `dome` covers its outer half, so the visible edge moves continuously.
  */
-function placeEarCup(side: Side, head: Joint): Record<"whole" | "base" | "dome", PartPlacement> {
+function projectEarCup(side: Side, head: Joint): Record<"whole" | "base" | "dome", PartPlacement> {
 	"worklet";
 	const whole = projectEllipsoid([side * 1.14, 0.08, 0], [0.17, 0.38, 0.36], head);
 	const frontRatio = Math.min(1, (-side * head.yaw) / EAR_CUP_FRONT_YAW);
@@ -58,7 +58,11 @@ function placeEarCup(side: Side, head: Joint): Record<"whole" | "base" | "dome",
 	return { whole, dome, base: { ...dome, width: whole.width * Math.max(0.01, frontRatio) } };
 }
 
-function placeEye(side: Side, rig: AvatarRig, head: Joint): Record<"eye" | "halo" | "blush", PartPlacement> {
+function projectEye(
+	side: Side,
+	rig: AvatarRig,
+	head: Joint,
+): Record<"eye" | "halo" | "blush", PartPlacement> {
 	"worklet";
 	const center: Point = [side * 0.34 + rig.gazeX, -0.03 + rig.gazeY];
 	const openRatio = Math.max(0, rig.eyeOpenRatio * (1 - rig.blinkRatio));
@@ -70,7 +74,7 @@ function placeEye(side: Side, rig: AvatarRig, head: Joint): Record<"eye" | "halo
 	};
 }
 
-function placeHand(side: Side, rig: AvatarRig, body: Joint): PartPlacement {
+function projectHand(side: Side, rig: AvatarRig, body: Joint): PartPlacement {
 	"worklet";
 	const lift = side === LEFT ? rig.leftHandLift : rig.rightHandLift;
 	const swing = side === LEFT ? 0 : rig.rightHandSwing;
@@ -96,10 +100,10 @@ export function computeAvatarFrame(rig: AvatarRig): AvatarFrame {
 	const lightOpacity = 0.4 + 0.6 * rig.glowOpacity;
 	const lightRadius = 0.12 + 0.015 * rig.mouthOpenRatio;
 	const shadowScale = 1 - 1.6 * rig.altitude;
-	const leftEarCup = placeEarCup(LEFT, head);
-	const rightEarCup = placeEarCup(RIGHT, head);
-	const leftEye = placeEye(LEFT, rig, head);
-	const rightEye = placeEye(RIGHT, rig, head);
+	const leftEarCup = projectEarCup(LEFT, head);
+	const rightEarCup = projectEarCup(RIGHT, head);
+	const leftEye = projectEye(LEFT, rig, head);
+	const rightEye = projectEye(RIGHT, rig, head);
 
 	return {
 		groundShadow: {
@@ -133,7 +137,7 @@ export function computeAvatarFrame(rig: AvatarRig): AvatarFrame {
 		rightEarCupBase: rightEarCup.base,
 		leftEarCupDome: leftEarCup.dome,
 		rightEarCupDome: rightEarCup.dome,
-		leftHand: placeHand(LEFT, rig, body),
-		rightHand: placeHand(RIGHT, rig, body),
+		leftHand: projectHand(LEFT, rig, body),
+		rightHand: projectHand(RIGHT, rig, body),
 	};
 }
