@@ -35,6 +35,18 @@ describe("a phone's connection", () => {
 		await waitForAssertion(() => expect(phone.hostConnection.state.getValue().status).toBe("connected"));
 	});
 
+	it("returns without any backoff when the app enters the foreground", async () => {
+		enableFakeTimers();
+		const desktop = await startDesktop();
+		const phone = await startPairedPhone(desktop);
+		await desktop.restart();
+		await waitForConnectionStatus(phone, "connecting");
+
+		phone.device.setIsForeground(true);
+
+		await waitForAssertion(() => expect(phone.hostConnection.state.getValue().status).toBe("connected"));
+	});
+
 	it("fails a message with host_unreachable while the server is off", async () => {
 		const desktop = await startDesktop();
 		const phone = await startPairedPhone(desktop);

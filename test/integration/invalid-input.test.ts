@@ -20,7 +20,7 @@ const EMPTY_BATCH = { epochId: randomUUID(), lastSeq: 0, endSeq: 0, events: [] }
 const PULL = ["sync:pull", null];
 const HOST_KEY_REQUEST = '40{"requestHostKey":true}';
 
-// With fake timers, no timeout can close a socket in place of the check under test.
+// With fake timers, no timeout can close a socket instead of the check under test.
 beforeEach(enableFakeTimers);
 
 describe("the host closes the socket and keeps serving a phone", () => {

@@ -78,6 +78,17 @@ describe("a phone that uses another provider", () => {
 		expect(await readMessageTexts(desktop.app.database, CONVERSATION_ID)).toEqual([]);
 	});
 
+	it("sends no preparation to the host", async () => {
+		const { phone } = await startPhoneWithQueuedMessages();
+		const sendEvent = jest.spyOn(phone.hostConnection.state.getValue().channel, "sendEvent");
+
+		phone.chat.prepareReply(CONVERSATION_ID, { expectedText: "Question 3" });
+		phone.chat.cancelPreparation();
+		await completeTurn(phone, "Question 3");
+
+		expect(sendEvent).not.toHaveBeenCalledWith("chat:prepare", expect.anything());
+	});
+
 	it("receives neither tokens nor rows from the host", async () => {
 		const { desktop, phone } = await startPhoneWithQueuedMessages();
 		const listener = jest.fn();

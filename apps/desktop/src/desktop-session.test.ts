@@ -43,6 +43,12 @@ describe("a desktop session", () => {
 		expect(getApp(session).server.state.getValue()).toEqual({ status: "off" });
 	});
 
+	it("has the port 8765 on the first run", async () => {
+		const session = await startSession(createTemporaryDirectory());
+
+		expect(getApp(session).server.settings.getValue().port).toBe(8765);
+	});
+
 	it("reads the conversations of the previous session", async () => {
 		const { dataDirectory, session, conversationId } = await startSessionWithConversation();
 		await session.close();
