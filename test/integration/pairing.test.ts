@@ -89,14 +89,14 @@ describe("pairing", () => {
 		expect(await phone.pairHost(payload)).toEqual({ status: "failed", reason: "locked" });
 	});
 
-	it("leaves the phone unpaired when the desktop cannot store the device", async () => {
+	it("names the cause when the desktop cannot store the device", async () => {
 		const desktop = await startDesktop();
 		const phone = await startPhone();
 		desktop.storage.keyValueStorage.failWritesAfter(0);
 
 		expect(await phone.pairHost(desktop.issuePairingPayload())).toEqual({
 			status: "failed",
-			reason: "unreachable",
+			reason: "hostStorageFailed",
 		});
 		expect(desktop.app.pairing.state.getValue()).toEqual({ status: "expired" });
 	});

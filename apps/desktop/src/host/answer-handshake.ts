@@ -21,17 +21,17 @@ async function pairDevice(
 	const status = pairing.redeemCode(request.pairingCode);
 	if (status !== "accepted") return { status };
 	const deviceName = normalizeDeviceName(request.deviceName);
-	const deviceToken = await addPairedDevice(database, request.deviceId, deviceName).catch((error) => {
+	const deviceToken = await addPairedDevice(database, request.deviceId, deviceName).catch(() => undefined);
+	if (deviceToken === undefined) {
 		pairing.finishPairing(undefined);
-		throw error;
-	});
+		return { status: "hostStorageFailed" };
+	}
 	connections.disconnectDevice(request.deviceId);
 	pairing.finishPairing(deviceName);
 	const { hostName, addresses } = hostStatus.getValue();
 	return { status: "paired", hostId: database.deviceId, hostName, deviceToken, addresses };
 }
 
-/** Rejects if a new pairing cannot be stored. */
 export async function answerHandshake(
 	dependencies: HandshakeDependencies,
 	request: HandshakeRequest,

@@ -23,8 +23,11 @@ const requestSchema = z.discriminatedUnion("type", [
 	}),
 ]);
 
+export const pairingRefusalSchema = z.enum(["invalidCode", "expiredCode", "locked", "hostStorageFailed"]);
+
 const responseSchema = z.union([
-	z.object({ status: z.literal([200, 401, "reachable", "invalidCode", "expiredCode", "locked"]) }),
+	z.object({ status: z.literal([200, 401, "reachable"]) }),
+	z.object({ status: pairingRefusalSchema }),
 	z.object({
 		status: z.literal("paired"),
 		hostId: z.uuid(),
@@ -34,6 +37,7 @@ const responseSchema = z.union([
 	}),
 ]);
 
+export type PairingRefusal = z.infer<typeof pairingRefusalSchema>;
 export type HandshakeRequest = z.infer<typeof requestSchema>;
 export type HandshakeResponse = z.infer<typeof responseSchema>;
 

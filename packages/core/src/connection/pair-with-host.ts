@@ -1,7 +1,12 @@
 import type { Database } from "../store/database";
 import { findFirstResult, waitForTimeout } from "../utilities/promises";
 import { truncateText } from "../utilities/text";
-import { type HandshakeRequest, MAX_DEVICE_NAME_LENGTH } from "./handshake";
+import {
+	type HandshakeRequest,
+	MAX_DEVICE_NAME_LENGTH,
+	type PairingRefusal,
+	pairingRefusalSchema,
+} from "./handshake";
 import { type HostEndpoint, isLoopbackAddress } from "./host-address";
 import { saveHostPairing } from "./host-pairing";
 import { fetchHostPublicKey, type HandshakeResult, sendHandshake } from "./host-socket";
@@ -11,8 +16,7 @@ const ATTEMPT_COUNT = 3;
 const RETRY_DELAY_MS = 700;
 
 /** `loopbackAddress` is an unreachable host whose address names the phone itself. */
-export type PairingFailure =
-	"unreachable" | "loopbackAddress" | "invalidCode" | "expiredCode" | "locked" | "storageFailed";
+export type PairingFailure = PairingRefusal | "unreachable" | "loopbackAddress" | "storageFailed";
 
 export type PairingResult =
 	{ status: "paired"; hostName: string } | { status: "failed"; reason: PairingFailure };
@@ -66,14 +70,8 @@ export async function pairWithHost(
 		deviceName: truncateText(deviceName, MAX_DEVICE_NAME_LENGTH),
 	});
 	const response = result.status === "answered" ? result.response : undefined;
-	if (
-		response?.status === "invalidCode" ||
-		response?.status === "expiredCode" ||
-		response?.status === "locked"
-	) {
-		return { status: "failed", reason: response.status };
-	}
-	if (response?.status !== "paired") return { status: "failed", reason: "unreachable" };
+	const refusal = pairingRefusalSchema.safeParse(response?.status).data;
+	if (response?.status !== "paired") return { status: "failed", reason: refusal ?? "unreachable" };
 
 	const pairing = {
 		hostId: response.hostId,
