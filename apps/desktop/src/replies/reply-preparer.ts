@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from "node:util";
 import type { ChatContext } from "@amble/core/chat/context";
 import type { Preparation } from "@amble/core/connection/events";
 import type { ChatProvider, ChatRequest, ReplyChunk } from "@amble/core/providers/chat-provider";
@@ -7,10 +8,12 @@ import { listPrefillSteps } from "./prefill-steps";
 
 const UNCONFIRMED_REPLY_TTL_MS = 30_000;
 
+type PreparationRequest = Exclude<Preparation, { type: "cancel" }>;
+
 /** The runner as a ChatProvider, with at most one preparation. A real request adopts it or aborts it. */
 export interface ReplyPreparer extends ChatProvider {
 	/** Replaces any running preparation. */
-	startPreparation(deviceId: string, preparation: Exclude<Preparation, { type: "cancel" }>): void;
+	startPreparation(deviceId: string, preparation: PreparationRequest): void;
 	/** Does nothing unless `deviceId` started the running preparation. */
 	cancelPreparation(deviceId: string): void;
 	abortPreparation(): void;
@@ -18,7 +21,7 @@ export interface ReplyPreparer extends ChatProvider {
 
 interface RunningPreparation {
 	deviceId: string;
-	serializedRequest: string;
+	request: PreparationRequest;
 	abortController: AbortController;
 	earlyReply?: { requestKey: string; chunks: AsyncIterable<ReplyChunk> };
 	expiryTimer?: ReturnType<typeof setTimeout>;
@@ -82,22 +85,34 @@ export function createReplyPreparer(runner: RunnerService): ReplyPreparer {
 
 	async function runPreparation(
 		preparation: RunningPreparation,
-		{ type, model: requestedModel, context }: Exclude<Preparation, { type: "cancel" }>,
+		{ type, model: requestedModel, context }: PreparationRequest,
 	): Promise<void> {
 		const model = await runner.resolveModel(requestedModel);
 		const request = { model, context, signal: preparation.abortController.signal };
 		const steps = listPrefillSteps(context, lastRequest?.model === model ? lastRequest.context : undefined);
-		await evaluateSteps(type === "prefill" ? steps : steps.slice(0, -1), request);
-		if (type === "generate") await generateEarlyReply(preparation, request);
-		else if (running === preparation) detachPreparation();
+		if (type === "prefill") {
+			await evaluateSteps(steps, request);
+			if (running === preparation) detachPreparation();
+			return;
+		}
+		// An unconfirmed context is evaluated in steps, so that a different request can follow without a long wait.
+		if (type === "generate") await evaluateSteps(steps.slice(0, -1), request);
+		await generateEarlyReply(preparation, request);
+	}
+
+	function isAlreadyRunning(deviceId: string, request: PreparationRequest): boolean {
+		if (running?.deviceId !== deviceId || !isDeepStrictEqual(running.request.context, request.context))
+			return false;
+		const hasSameEffect =
+			running.request.type === request.type || (request.type === "start" && running.earlyReply !== undefined);
+		return hasSameEffect && running.request.model === request.model;
 	}
 
 	return {
 		startPreparation(deviceId, request) {
-			const serializedRequest = JSON.stringify(request);
-			if (running?.deviceId === deviceId && running.serializedRequest === serializedRequest) return;
+			if (isAlreadyRunning(deviceId, request)) return;
 			abortPreparation();
-			const preparation = { deviceId, serializedRequest, abortController: new AbortController() };
+			const preparation = { deviceId, request, abortController: new AbortController() };
 			running = preparation;
 			// The real request reports any error that it meets.
 			runPreparation(preparation, request).catch(() => {

@@ -1,10 +1,11 @@
 import { ChatError, type ChatErrorCode, getChatErrorCode } from "@amble/core/chat/chat-error";
 import { setDraft } from "@amble/core/chat/drafts";
-import { createReplyGenerator, type ReplyGenerator } from "@amble/core/chat/reply-generator";
+import { createReplyGenerator, type ReplyEvent, type ReplyGenerator } from "@amble/core/chat/reply-generator";
 import type { Preparation, ReplyRequest } from "@amble/core/connection/events";
 import type { ChatProvider } from "@amble/core/providers/chat-provider";
 import type { Database } from "@amble/core/store/database";
 import type { Message } from "@amble/core/store/entities";
+import { createEmitter } from "@amble/core/utilities/emitter";
 import type { RunnerService } from "../runners/runner-service";
 import { createReplyPreparer } from "./reply-preparer";
 
@@ -39,6 +40,8 @@ export function createReplyService(database: Database, runner: RunnerService): R
 	const { history, store } = database;
 	const generator = createReplyGenerator(database);
 	const preparer = createReplyPreparer(runner);
+	const events = createEmitter<ReplyEvent>();
+	generator.subscribe(events.emit);
 	const startingReplies = new Map<string, { isStopRequested: boolean }>();
 	let lastRequesterId: string | undefined;
 	let reservedUntilMs = 0;
@@ -51,17 +54,18 @@ export function createReplyService(database: Database, runner: RunnerService): R
 			streamCount += 1;
 			request.signal.addEventListener("abort", () => {
 				streamCount -= 1;
-				reservedUntilMs = database.getNowMs() + CACHE_RESERVATION_MS;
+				extendCacheReservation();
 			});
 			return preparer.streamReply(request);
 		},
 	};
 
 	function isReplyActive(replyId: string): boolean {
-		return (
-			startingReplies.has(replyId) ||
-			generator.listRunningReplies().some(({ messageId }) => messageId === replyId)
-		);
+		return startingReplies.has(replyId) || generator.isReplyRunning(replyId);
+	}
+
+	function extendCacheReservation(): void {
+		reservedUntilMs = database.getNowMs() + CACHE_RESERVATION_MS;
 	}
 
 	function isCacheAvailableTo(deviceId: string): boolean {
@@ -98,8 +102,10 @@ export function createReplyService(database: Database, runner: RunnerService): R
 			if (isReplyActive(replyId)) return undefined;
 			const startingReply = { isStopRequested: false };
 			startingReplies.set(replyId, startingReply);
-			// Without a draft, the window would show the pending row as interrupted.
+			// Without a draft, the window and the phones would show the pending row as interrupted.
 			setDraft(store, request.reply, "streaming");
+			const token = { messageId: replyId, conversationId: request.reply.conversationId, offset: 0, text: "" };
+			if (source === "local") events.emit({ type: "token", token });
 			try {
 				return await startReply(request, source);
 			} finally {
@@ -118,11 +124,15 @@ export function createReplyService(database: Database, runner: RunnerService): R
 		prepareReply(deviceId, preparation) {
 			if (preparation.type === "cancel" && deviceId === lastRequesterId) lastRequesterId = undefined;
 			if (isClosed || startingReplies.size > 0 || streamCount > 0) return;
+			if (preparation.type === "start") {
+				lastRequesterId = deviceId;
+				extendCacheReservation();
+			}
 			if (preparation.type === "cancel") preparer.cancelPreparation(deviceId);
 			else if (isCacheAvailableTo(deviceId)) preparer.startPreparation(deviceId, preparation);
 		},
 		listRunningReplies: generator.listRunningReplies,
-		subscribe: generator.subscribe,
+		subscribe: events.subscribe,
 		close() {
 			isClosed = true;
 			preparer.abortPreparation();
