@@ -104,6 +104,16 @@ describe.each([
 	});
 });
 
+it("does not count a conversation as stored if its first write fails", async () => {
+	const { storage, database } = await createHistory(2);
+	const message = createTestMessage();
+	storage.failWritesAfter(1);
+
+	await expect(database.history.mergeRows([message], "local")).rejects.toThrow("disk is full");
+
+	expect(database.history.hasConversation(message.conversationId)).toBe(false);
+});
+
 describe("with a damaged page", () => {
 	async function createDamagedPage() {
 		const history = await createHistory(60);

@@ -121,11 +121,14 @@ export async function loadHistory(dependencies: HistoryDependencies): Promise<Hi
 			row,
 		}));
 		if (acceptedRows.length === 0) return;
+		const isFirstWrite = index.getEntry(conversationId) === undefined;
 		try {
 			await pageStore.saveRows(conversationId, target, acceptedRows);
 		} catch (error) {
 			await pageStore.repairSummary(conversationId);
-			publishChange(conversationId, await pageStore.loadConversation(conversationId), []);
+			const storedPages = await pageStore.readConversation(conversationId);
+			if (isFirstWrite && storedPages.pageIndexByRowId.size === 0) index.setEntry(conversationId, undefined);
+			publishChange(conversationId, storedPages, []);
 			throw error;
 		}
 		publishChange(conversationId, target, acceptedRows);

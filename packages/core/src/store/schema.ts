@@ -36,6 +36,8 @@ const derivedTablesSchema = {
 		text: emptyString,
 		status: { enum: ["streaming", "interrupted", "unsaved"], required: true },
 	},
+	/** By conversation id: the typed text that was last saved in this launch, also if its write failed. */
+	unsentTexts: { text: emptyString },
 } as const;
 
 /** Small tables, each stored as one encrypted value. */
