@@ -66,7 +66,7 @@ export function createFakeVoiceServices({ isScripted = false } = {}): FakeVoiceS
 		deviceLanguage: "en-US",
 		controls: {
 			sayPhrase: (text) => speechRecognizer.emitEvent({ type: "result", text, isFinal: true }),
-			receiveCall: () => speechRecognizer.emitEvent({ type: "failed", reason: "audio_interrupted" }),
+			receiveCall: () => walkAudio.emitInterruption("audio_interrupted"),
 			disconnectHeadphones: () => walkAudio.emitInterruption("headphones_disconnected"),
 			setRecognitionAvailability: speechRecognizer.setAvailability,
 		},

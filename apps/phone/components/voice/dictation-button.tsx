@@ -36,7 +36,7 @@ export function DictationButton({ text, onChangeText }: DictationButtonProps): R
 		if (isSetupProblem(reason) && reason !== "recognition_unsupported") {
 			setProblem(reason);
 			setIsDialogOpen(true);
-		} else if (reason !== "audio_interrupted") {
+		} else {
 			showVoiceProblem(reason);
 		}
 	}

@@ -38,7 +38,8 @@ function getFailure({ error, code }: ExpoSpeechRecognitionErrorEvent): Recogniti
 		case "language-not-supported":
 			return code === ANDROID_ERROR_LANGUAGE_UNAVAILABLE ? "language_missing" : "language_unsupported";
 		case "interrupted":
-			return "audio_interrupted";
+			// iOS also emits this for any route change while the screen is locked. WalkAudio reports a real interruption.
+			return undefined;
 		case "audio-capture":
 			return "microphone_unavailable";
 		default:

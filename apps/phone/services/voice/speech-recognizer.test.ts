@@ -146,7 +146,6 @@ describe.each(["ios", "android"])("on %s", (platform) => {
 });
 
 it.each([
-	["ios", { error: "interrupted" }, "audio_interrupted"],
 	["ios", { error: "service-not-allowed" }, "language_missing"],
 	["ios", { error: "language-not-supported" }, "language_unsupported"],
 	["ios", { error: "audio-capture" }, "microphone_unavailable"],
@@ -160,6 +159,17 @@ it.each([
 	await emitNativeEvents(["error", error], ["end"]);
 
 	expect(events).toEqual([{ type: "failed", reason }]);
+});
+
+it("on iOS, restarts after a route change while the screen is locked", async () => {
+	setPlatform("ios");
+	await startRecognition();
+	await emitNativeEvents(["start"]);
+	await jest.advanceTimersByTimeAsync(10_000);
+
+	await emitNativeEvents(["error", { error: "interrupted" }], ["audioend"], ["end"]);
+
+	expect(nativeRecognizer.start).toHaveBeenCalledTimes(2);
 });
 
 it("on iOS, fails after an error that no end event follows", async () => {

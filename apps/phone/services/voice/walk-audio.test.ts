@@ -90,13 +90,16 @@ it("reports an interruption if Android refuses the service", async () => {
 	expect(interruptions).toEqual(["audio_interrupted"]);
 });
 
-it("reports disconnected headphones", async () => {
-	const { interruptions } = await acquireSession("ios");
+it.each(["audio_interrupted", "headphones_disconnected"])(
+	"reports the native interruption %s",
+	async (reason) => {
+		const { interruptions } = await acquireSession("ios");
 
-	nativeWalkSession.emitEvent("interruption", { reason: "headphones_disconnected" });
+		nativeWalkSession.emitEvent("interruption", { reason });
 
-	expect(interruptions).toEqual(["headphones_disconnected"]);
-});
+		expect(interruptions).toEqual([reason]);
+	},
+);
 
 it("keeps the screen awake until the session is released", async () => {
 	const { releaseSession } = await acquireSession("ios");

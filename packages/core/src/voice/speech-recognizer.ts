@@ -5,7 +5,6 @@ export type RecognitionFailure =
 	| "language_missing"
 	| "language_unsupported"
 	| "microphone_unavailable"
-	| "audio_interrupted"
 	| "recognition_failed";
 
 /** `text` replaces the open segment. A final result closes it, and the next segment starts empty. */

@@ -75,7 +75,7 @@ describe("pausing", () => {
 
 	it.each([
 		["recognition_failed", ["Listening stopped. Speech recognition had a problem. Try again."]],
-		["audio_interrupted", []],
+		["permission_denied", []],
 	])("for %s announces %j", async (reason, expectedTexts) => {
 		const walk = await startTestWalk();
 
