@@ -1,10 +1,11 @@
 import { memo, type ReactElement } from "react";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 import { createThemedStyles } from "../../theme/themed-styles";
 import { RADIUS, SPACING } from "../../theme/tokens";
 import { CopyButton } from "../ui/copy-button";
 import { Text } from "../ui/text";
 import { splitIntoChunks } from "./arrays";
+import { HorizontalScrollView } from "./horizontal-scroll-view";
 
 /** While a block streams, only its last chunk is laid out again. */
 const CHUNK_LINE_COUNT = 40;
@@ -33,13 +34,13 @@ export function CodeBlock({ code, language }: { code: string; language?: string 
 				</Text>
 				<CopyButton label="Copy code" text={code} />
 			</View>
-			<ScrollView horizontal style={styles.scrollView}>
+			<HorizontalScrollView style={styles.scrollView}>
 				<View style={styles.lines}>
 					{splitIntoChunks(code.split("\n"), CHUNK_LINE_COUNT).map((chunk) => (
 						<CodeChunk key={chunk.startIndex} text={joinLines(chunk.items)} />
 					))}
 				</View>
-			</ScrollView>
+			</HorizontalScrollView>
 		</View>
 	);
 }
@@ -53,6 +54,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
 	},
 	header: { flexDirection: "row", alignItems: "center", paddingStart: 14 },
 	language: { flex: 1 },
-	scrollView: { flexGrow: 0, marginTop: -6 },
+	scrollView: { marginTop: -6 },
 	lines: { paddingHorizontal: 14, paddingBottom: SPACING.md },
 }));

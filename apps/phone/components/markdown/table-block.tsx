@@ -1,10 +1,11 @@
 import type { Tokens } from "marked";
 import { memo, type ReactElement } from "react";
-import { ScrollView, useWindowDimensions, View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { createThemedStyles } from "../../theme/themed-styles";
 import { RADIUS, SPACING } from "../../theme/tokens";
 import { Text } from "../ui/text";
 import { areItemsIdentical } from "./arrays";
+import { HorizontalScrollView } from "./horizontal-scroll-view";
 import { InlineTokens } from "./inline-tokens";
 
 const MEASURED_ROW_COUNT = 20;
@@ -69,19 +70,24 @@ export function TableBlock({ table }: { table: Tokens.Table }): ReactElement {
 	const columnWidths = getColumnWidths(table, useWindowDimensions().fontScale);
 
 	return (
-		<ScrollView horizontal persistentScrollbar style={styles.frame} contentContainerStyle={styles.table}>
+		<HorizontalScrollView style={styles.frame}>
 			<View role="table" style={styles.table}>
 				<TableRow cells={table.header} columnWidths={columnWidths} isHeader />
 				{table.rows.map((cells, index) => (
 					<TableRow key={index} cells={cells} columnWidths={columnWidths} />
 				))}
 			</View>
-		</ScrollView>
+		</HorizontalScrollView>
 	);
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-	frame: { flexGrow: 0, marginVertical: 2, borderRadius: RADIUS.block, backgroundColor: colors.raised },
+	frame: {
+		overflow: "hidden",
+		marginVertical: 2,
+		borderRadius: RADIUS.block,
+		backgroundColor: colors.raised,
+	},
 	table: { flexGrow: 1 },
 	row: { flexDirection: "row", paddingHorizontal: 6 },
 	bodyRow: { borderTopWidth: 1, borderTopColor: colors.hairline },
