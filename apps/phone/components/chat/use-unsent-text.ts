@@ -1,4 +1,5 @@
 import { readUnsentText, saveUnsentText } from "@amble/core/conversations/unsent-text";
+import { toCellText } from "@amble/core/store/schema";
 import { useEffect, useState } from "react";
 import { useDebouncedCallback } from "use-debounce";
 import { useClient } from "../../hooks/use-client";
@@ -30,6 +31,16 @@ export function useUnsentText(conversationId: string): [text: string, setText: (
 			saveText.flush();
 		};
 	}, [database, conversationId, foregroundMonitor, saveText]);
+
+	// Walk & Talk, which opens above the chat, appends the words that it could not send.
+	useEffect(() => {
+		const { store } = database;
+		const listenerId = store.addCellListener("unsentTexts", conversationId, "text", () => {
+			const savedText = store.getCell("unsentTexts", conversationId, "text");
+			setText((typedText = "") => (toCellText(typedText) === savedText ? typedText : savedText));
+		});
+		return () => void store.delListener(listenerId);
+	}, [database, conversationId]);
 
 	function changeText(nextText: string): void {
 		setText(nextText);

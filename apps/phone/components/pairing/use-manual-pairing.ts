@@ -16,6 +16,7 @@ const FIELD_BY_FAILURE: Record<PairingFailure, FieldName> = {
 	expiredCode: "code",
 	locked: "code",
 	storageFailed: "code",
+	hostStorageFailed: "code",
 };
 
 export interface ManualPairing {

@@ -1,13 +1,18 @@
 import CircleAlert from "lucide-react-native/icons/circle-alert";
-import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { type ReactElement, useEffect } from "react";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { SPACING } from "../../theme/tokens";
 import { Icon } from "./icon";
 import { Text } from "./text";
 
 export function FieldError({ message }: { message: string }): ReactElement {
+	// iOS announces nothing for `aria-live` or the alert role.
+	useEffect(() => {
+		AccessibilityInfo.announceForAccessibility(message);
+	}, [message]);
+
 	return (
-		<View accessible role="alert" aria-live="polite" style={styles.row}>
+		<View accessible role="alert" style={styles.row}>
 			<Icon icon={CircleAlert} color="error" />
 			<Text variant="secondary" color="error" style={styles.message}>
 				{message}

@@ -21,6 +21,9 @@ import { OverlayThemeProvider } from "../../theme/theme-provider";
 import { createThemedStyles } from "../../theme/themed-styles";
 import { MOTION } from "../../theme/tokens";
 
+/** iOS dismisses a modal asynchronously, and refuses to present another one until then. */
+const NATIVE_DISMISSAL_DELAY_MS = 100;
+
 /** A native modal is drawn above every view, so whatever covers the app must hide overlays through this. */
 export const OverlaysHiddenContext = createContext(false);
 
@@ -30,7 +33,7 @@ interface OverlayProps {
 	progress: SharedValue<number>;
 	/** Called for the backdrop, Android's back button and VoiceOver's escape gesture. */
 	onDismiss: () => void;
-	/** Called once the modal has unmounted. iOS cannot present a sibling modal before that. */
+	/** Called once the modal is gone, when another overlay or a system sheet may open. */
 	onClosed?: () => void;
 	isBackdropDisabled?: boolean;
 	/** Closes the keyboard on opening. An overlay that focuses its own field leaves this unset. */
@@ -74,7 +77,9 @@ export function Overlay({
 	}, [isOpen, shouldDismissKeyboard]);
 
 	useEffect(() => {
-		if (phase === "closed") notifyClosed();
+		if (phase !== "closed") return;
+		const timer = setTimeout(() => notifyClosed(), NATIVE_DISMISSAL_DELAY_MS);
+		return () => clearTimeout(timer);
 	}, [phase]);
 
 	if (phase !== "mounted" || isHidden) return null;
