@@ -16,6 +16,8 @@ interface DevDesktopOptions {
 	/** Uses the fake runner without looking for Ollama. */
 	forceFakeRunner?: boolean;
 	isHeadless?: boolean;
+	/** Replaces this computer's name. */
+	hostName?: string;
 }
 
 export interface DevDesktop {
@@ -59,7 +61,7 @@ export async function startDevDesktop(options: DevDesktopOptions = {}): Promise<
 
 	const runner = await startDevRunner(forceFakeRunner);
 	const session = await startDesktopSession(
-		{ ...services, fetch: runner.fetch },
+		{ ...services, hostName: options.hostName ?? services.hostName, fetch: runner.fetch },
 		{ serverOverrides: { isServerEnabled: true, listenAddress: "127.0.0.1", port }, runnerChanges: {} },
 	);
 	const boundPort = await startServer(getApp(session));

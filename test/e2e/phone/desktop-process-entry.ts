@@ -4,7 +4,13 @@ import { startDevDesktop } from "../../../dev/desktop/start-dev-desktop";
 
 /** Runs in a process of its own, because Playwright's loader cannot run the desktop's import() calls. */
 async function serveDesktop(dataDirectory: string, previewUrl: string) {
-	const desktop = await startDevDesktop({ port: 0, dataDirectory, forceFakeRunner: true, isHeadless: true });
+	const desktop = await startDevDesktop({
+		port: 0,
+		dataDirectory,
+		forceFakeRunner: true,
+		isHeadless: true,
+		hostName: "Studio",
+	});
 	const controlServer = await startControlServer(desktop, Number(new URL(previewUrl).port));
 	process.stdout.write(`${controlServer.url}\n`);
 	await once(process, "SIGINT");
