@@ -1,3 +1,4 @@
+import { formatFingerprint, parsePairingPayload } from "@amble/core/connection/pairing-payload";
 import QrCode from "lucide-react-native/icons/qr-code";
 import { type ReactNode, useEffect, useState } from "react";
 import { Pressable, StyleSheet, Text } from "react-native";
@@ -9,9 +10,11 @@ import { sendDesktopCommand } from "../control/send-desktop-command";
 async function readDesktopPairing(): Promise<{ caption: string; qrPayload?: string }> {
 	const status = await sendDesktopCommand("getPairing").catch(() => undefined);
 	if (!status) return { caption: "The demo desktop isn’t running. Start it and reload." };
-	if (!status.pairing) return { caption: "The demo desktop shows no code. Try again in a minute." };
-	const { code, qrPayload } = status.pairing;
-	return { caption: `127.0.0.1, port ${status.port}\nCode ${code}`, qrPayload };
+	const qrPayload = status.pairing?.qrPayload;
+	const payload = qrPayload && parsePairingPayload(qrPayload);
+	if (!payload) return { caption: "The demo desktop shows no code. Try again in a minute." };
+	const fingerprint = formatFingerprint(payload.hostPublicKey);
+	return { caption: `127.0.0.1, port ${status.port}\nCode ${payload.code}\n${fingerprint}`, qrPayload };
 }
 
 /** Replaces the camera: a tap scans the dev desktop's current QR code. */
@@ -48,7 +51,7 @@ const styles = StyleSheet.create({
 	title: { color: "#FFFFFF", fontFamily: FONT_FAMILIES.semibold, fontSize: 16 },
 	caption: {
 		maxWidth: 180,
-		minHeight: 32,
+		minHeight: 48,
 		color: "#A1A1AA",
 		fontFamily: FONT_FAMILIES.regular,
 		fontSize: 12,
