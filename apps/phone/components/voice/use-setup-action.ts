@@ -36,7 +36,7 @@ export function useSetupAction(
 
 	if (problem === "recognition_unsupported") return undefined;
 	if (problem === "language_unsupported") {
-		return { label: "Choose a language", runAction: () => router.push("/settings/voice") };
+		return { label: "Choose a language", runAction: () => router.navigate("/settings/voice") };
 	}
 	if (problem === "language_missing" && voice.speechRecognizer.downloadLanguage) {
 		return {
