@@ -33,3 +33,9 @@ export const SUGGESTIONS: readonly Suggestion[] = [
 		prompt: "Make this clearer and shorter, and keep my voice: ",
 	},
 ];
+
+/** Inserts `prompt` before `text`, and removes an earlier suggestion. */
+export function applySuggestion(text: string, prompt: string): string {
+	const previousPrompt = SUGGESTIONS.find((suggestion) => text.startsWith(suggestion.prompt))?.prompt ?? "";
+	return prompt + text.slice(previousPrompt.length);
+}

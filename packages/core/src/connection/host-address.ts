@@ -21,7 +21,7 @@ export function parsePort(input: string): number | undefined {
 
 /**
  * Parses an IP address or host name as people type or paste it: with spaces around it, a scheme, a port, a
- * path, full-width digits, or the commas that some numeric keypads have in place of dots.
+ * path, full-width digits, or the commas that some numeric keypads have instead of dots.
  */
 export function parseHostAddress(input: string): { address: string; port?: number } | undefined {
 	const authority = input

@@ -55,6 +55,11 @@ export function isTitleTooLong(input: string): boolean {
 	return countCharacters(collapseWhitespace(input)) > MAX_TITLE_LENGTH;
 }
 
+/** Returns the error to show under the field, or undefined for a valid title. */
+export function validateTitle(input: string): string | undefined {
+	return isTitleTooLong(input) ? `Use ${MAX_TITLE_LENGTH} characters or fewer.` : undefined;
+}
+
 /** A blank `input` restores the automatic title. */
 export async function renameConversation(
 	database: Database,
