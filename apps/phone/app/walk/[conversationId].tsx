@@ -1,10 +1,10 @@
-import { conversationSchema } from "@amble/core/store/entities";
-import { Redirect, useLocalSearchParams } from "expo-router";
+import { Redirect } from "expo-router";
 import type { ReactElement } from "react";
 import { WalkScreen } from "../../components/walk/walk-screen";
+import { useRouteConversationId } from "../../hooks/use-route-conversation-id";
 
 export default function WalkRoute(): ReactElement {
-	const conversationId = conversationSchema.shape.id.safeParse(useLocalSearchParams().conversationId).data;
+	const conversationId = useRouteConversationId();
 	if (!conversationId) return <Redirect href="/" />;
 	return <WalkScreen key={conversationId} conversationId={conversationId} />;
 }

@@ -1,29 +1,24 @@
-import { MAX_MESSAGE_LENGTH } from "@amble/core/limits";
-import { formatCount } from "@amble/core/utilities/count-format";
-import { countCharacters } from "@amble/core/utilities/text";
+import { checkMessageLength } from "@amble/core/chat/message-text";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { COMPACT_MAX_FONT_SCALE } from "../../theme/typography";
 import { Text } from "../ui/text";
 
-const MAX_SHOWN_REMAINING_COUNT = 800;
-
 /** Renders nothing until `text` is near the limit. */
 export function CharacterCount({ text }: { text: string }): ReactElement | null {
-	const remainingCount = MAX_MESSAGE_LENGTH - countCharacters(text.trim());
-	if (remainingCount > MAX_SHOWN_REMAINING_COUNT) return null;
-	const isOverLimit = remainingCount < 0;
+	const { isTooLong, hint } = checkMessageLength(text);
+	if (hint === "") return null;
 
 	return (
 		<Text
 			aria-live="polite"
 			variant="caption"
 			weight="medium"
-			color={isOverLimit ? "error" : "mutedText"}
+			color={isTooLong ? "error" : "mutedText"}
 			maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
 			style={styles.count}
 		>
-			{`${formatCount(Math.abs(remainingCount), "character")} ${isOverLimit ? "over the limit" : "left"}`}
+			{hint}
 		</Text>
 	);
 }

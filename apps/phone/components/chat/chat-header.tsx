@@ -1,8 +1,6 @@
 import { UNTITLED_CONVERSATION_TITLE } from "@amble/core/store/conversation-summary";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import type { ReactElement } from "react";
-import { View } from "react-native";
-import { createThemedStyles } from "../../theme/themed-styles";
 import { useConversationActions } from "../conversations/use-conversation-actions";
 import { ProviderChip } from "../providers/provider-chip";
 import { IconButton } from "../ui/icon-button";
@@ -21,13 +19,13 @@ export function ChatHeader({
 	title = UNTITLED_CONVERSATION_TITLE,
 	onSwitchProvider,
 }: ChatHeaderProps): ReactElement {
-	const styles = useStyles();
 	const { openOverlay, overlays } = useConversationActions(navigateBack);
 
 	return (
-		<View style={styles.header}>
+		<>
 			<ScreenHeader
 				title={title}
+				hasSeparator
 				trailing={
 					<IconButton
 						icon={Ellipsis}
@@ -39,10 +37,6 @@ export function ChatHeader({
 				<ProviderChip onPress={onSwitchProvider} />
 			</ScreenHeader>
 			{overlays}
-		</View>
+		</>
 	);
 }
-
-const useStyles = createThemedStyles(({ colors }) => ({
-	header: { borderBottomWidth: 1, borderBottomColor: colors.hairline },
-}));

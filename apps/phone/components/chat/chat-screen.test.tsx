@@ -1,11 +1,6 @@
+import { deleteConversation } from "@amble/core/conversations/actions";
 import { screen, waitFor } from "@testing-library/react-native";
-import {
-	enterText,
-	pressButton,
-	renderChat,
-	selectMenuItem,
-	sendMessage,
-} from "../../../../test/phone/render-chat";
+import { pressButton, renderChat, sendMessage } from "../../../../test/phone/render-chat";
 import { renderPhoneApp } from "../../../../test/phone/render-phone-app";
 import {
 	CHAT_ID,
@@ -14,7 +9,6 @@ import {
 	storeTestChat,
 	TWO_PAGE_MESSAGES,
 } from "../../../../test/support/test-chat";
-import { readMessageTexts } from "../../../../test/support/test-rows";
 
 describe("a reply", () => {
 	it("shows typing dots before its first token", async () => {
@@ -93,77 +87,23 @@ describe("a failed reply", () => {
 	);
 });
 
-describe("message actions", () => {
-	it("copies a reply as Markdown", async () => {
-		const { services } = await renderChat(["Hello", "**Hi**."]);
-
-		await pressButton("Copy reply");
-
-		expect(services.copyText).toHaveBeenCalledWith("**Hi**.");
-	});
-
-	it("copies a question from its menu", async () => {
-		const { services } = await renderChat(["Hello", "Hi."]);
-		await pressButton("You said: Hello");
-
-		await selectMenuItem("Copy");
-
-		await waitFor(() => expect(services.copyText).toHaveBeenCalledWith("Hello"));
-	});
-
-	it("replaces a finished reply on retry", async () => {
-		const { client, device } = await renderChat(["Hello", "Hi."]);
-		device.onDeviceModel.queueReply({ text: "Good day." });
-
-		await pressButton("Retry reply");
-
-		await waitFor(async () =>
-			expect(await readMessageTexts(client.database, CHAT_ID)).toEqual(["Hello", "Good day."]),
-		);
-	});
-
-	it("deletes a reply after a confirmation", async () => {
+describe("a conversation that is deleted while it is open", () => {
+	beforeEach(async () => {
 		const { client } = await renderChat(["Hello", "Hi."]);
-		await pressButton("Delete reply");
-
-		await pressButton("Delete");
-
-		await waitFor(async () => expect(await readMessageTexts(client.database, CHAT_ID)).toEqual(["Hello"]));
-	});
-});
-
-describe("the overflow menu", () => {
-	it("renames the conversation", async () => {
-		await renderChat(["Hello", "Hi."]);
-		await pressButton("More");
-		await selectMenuItem("Rename");
-
-		await enterText("Title", "Greetings");
-		await pressButton("Save");
-
-		expect(await screen.findByRole("heading", { name: "Greetings" })).toBeOnTheScreen();
+		await deleteConversation(client.database, CHAT_ID);
 	});
 
-	it("shares the conversation as a Markdown file", async () => {
-		const { services } = await renderChat(["Hello", "Hi."]);
-		const shareSpy = jest.spyOn(services.privacy, "shareFile");
-		await pressButton("More");
-
-		await selectMenuItem("Share as Markdown");
-
-		await waitFor(() =>
-			expect(shareSpy).toHaveBeenCalledWith(expect.objectContaining({ name: "amble-hello.md" })),
-		);
+	it("shows a strip", async () => {
+		expect(await screen.findByRole("alert")).toHaveTextContent("This conversation was deleted.");
 	});
 
-	it("returns to the list after deleting the conversation", async () => {
-		await renderChat(["Hello", "Hi."]);
-		await pressButton("More");
-		await selectMenuItem("Delete");
+	it("is listed again after a new message", async () => {
+		await sendMessage("Still there?");
+		await screen.findByRole("heading", { name: "Still there?" });
 
-		await pressButton("Delete");
+		await pressButton("Back");
 
-		expect(await screen.findByText("No conversations yet")).toBeOnTheScreen();
+		expect(await screen.findByLabelText("Conversations")).toHaveTextContent(/Still there\?/);
 	});
 });
 

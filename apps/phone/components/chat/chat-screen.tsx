@@ -6,20 +6,21 @@ import { AccessibilityInfo, Keyboard, ScrollView, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useClient } from "../../hooks/use-client";
 import { useStoreRow } from "../../hooks/use-store";
-import { useTurnRequest } from "../../hooks/use-turn-request";
 import { useTheme } from "../../theme/theme-provider";
 import { createThemedStyles } from "../../theme/themed-styles";
 import { SPACING } from "../../theme/tokens";
 import { ProviderPicker } from "../providers/provider-picker";
-import { TurnNotice } from "../providers/turn-notice";
 import { DuskGradient } from "../ui/dusk-gradient";
 import { useBottomPadding } from "../ui/use-bottom-padding";
 import { ChatBody } from "./chat-body";
 import { ChatHeader } from "./chat-header";
 import { Composer, type ComposerHandle } from "./composer";
+import { DeletionStrip } from "./deletion-strip";
 import type { MessageListHandle } from "./message-list";
 import { OfflineStrip } from "./offline-strip";
+import { TurnNotice } from "./turn-notice";
 import { useMessageActions } from "./use-message-actions";
+import { useTurnRequest } from "./use-turn-request";
 
 const TURN_OPTIONS: TurnOptions = {
 	// A screen reader gets the reply once it is whole, because each token would interrupt the previous one.
@@ -48,7 +49,10 @@ export function ChatScreen({ conversationId, initialMessageId }: ChatScreenProps
 	const [reloadCount, setReloadCount] = useState(0);
 	const [isPickerOpen, setIsPickerOpen] = useState(false);
 	const openPicker = (): void => setIsPickerOpen(true);
-	const { requestTurn, refusalCode, clearRefusal, turnDialog } = useTurnRequest(conversationId);
+	const { requestTurn, refusalCode, clearRefusal, consentDialog } = useTurnRequest(
+		conversationId,
+		openPicker,
+	);
 	const { dispatchAction, overlays } = useMessageActions(conversationId, {
 		onEdit: (edit) => composerRef.current?.startEditing(edit),
 		onRetry: (messageId) => requestTurn(() => chat.retryMessage(conversationId, messageId, TURN_OPTIONS)),
@@ -78,6 +82,7 @@ export function ChatScreen({ conversationId, initialMessageId }: ChatScreenProps
 			>
 				<ChatHeader conversationId={conversationId} title={summary?.title} onSwitchProvider={openPicker} />
 				<OfflineStrip />
+				<DeletionStrip conversationId={conversationId} />
 				<View style={styles.content}>
 					<ChatBody
 						key={reloadCount}
@@ -97,7 +102,7 @@ export function ChatScreen({ conversationId, initialMessageId }: ChatScreenProps
 				</View>
 			</KeyboardAvoidingView>
 			<ProviderPicker isOpen={isPickerOpen} onClose={() => setIsPickerOpen(false)} />
-			{turnDialog}
+			{consentDialog}
 			{overlays}
 		</View>
 	);

@@ -1,3 +1,4 @@
+import { readUnsentText } from "@amble/core/conversations/unsent-text";
 import { screen, waitFor } from "@testing-library/react-native";
 import { enterText, pressButton, renderChat, sendMessage } from "../../../../test/phone/render-chat";
 import { CHAT_ID, CHAT_URL } from "../../../../test/support/test-chat";
@@ -49,7 +50,7 @@ describe("while a message is being stored", () => {
 		});
 		const sendSpy = jest.spyOn(client.chat, "sendMessage").mockReturnValue(turn);
 		await sendMessage("Hello");
-		return { sendSpy, finishSending };
+		return { client, sendSpy, finishSending };
 	}
 
 	it("ignores a second press of Send", async () => {
@@ -58,6 +59,16 @@ describe("while a message is being stored", () => {
 		await pressButton("Send");
 
 		expect(sendSpy).toHaveBeenCalledTimes(1);
+	});
+
+	it("removes the unsent text although the chat was closed", async () => {
+		const { finishSending, client } = await startSending();
+		await pressButton("Back");
+		await screen.findByText("No conversations yet");
+
+		finishSending();
+
+		await waitFor(async () => expect(await readUnsentText(client.database, CHAT_ID)).toBe(""));
 	});
 
 	it("keeps the text that is typed meanwhile", async () => {
@@ -135,6 +146,26 @@ describe("editing", () => {
 		await waitFor(async () =>
 			expect(await readMessageTexts(client.database, CHAT_ID)).toEqual(["One", "First.", "Three", "Third."]),
 		);
+	});
+
+	it("keeps its changes when Edit is pressed again", async () => {
+		await renderChat(["Hello", "Hi."]);
+		await pressButton("Edit");
+		await enterText("Message", "Hello there");
+
+		await pressButton("Edit");
+
+		expect(screen.getByLabelText("Message")).toHaveDisplayValue("Hello there");
+	});
+
+	it("asks before Back discards its changes", async () => {
+		await renderChat(["Hello", "Hi."]);
+		await pressButton("Edit");
+		await enterText("Message", "Hello there");
+
+		await pressButton("Back");
+
+		expect(await screen.findByText("Discard your changes?")).toBeOnTheScreen();
 	});
 
 	it("restores the unsent text when it is cancelled", async () => {

@@ -1,4 +1,4 @@
-import { SUGGESTIONS } from "@amble/core/chat/suggestions";
+import { applySuggestion } from "@amble/core/chat/suggestions";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
 import AudioLines from "lucide-react-native/icons/audio-lines";
 import Square from "lucide-react-native/icons/square";
@@ -11,6 +11,7 @@ import { SPACING } from "../../theme/tokens";
 import { openWalk } from "../conversations/navigation";
 import { IconButton } from "../ui/icon-button";
 import { TextInput } from "../ui/text-input";
+import { UnsavedChangesDialog } from "../ui/unsaved-changes-dialog";
 import { DictationButton } from "../voice/dictation-button";
 import { CharacterCount } from "./character-count";
 import { EditBanner } from "./edit-banner";
@@ -30,8 +31,7 @@ const MAX_INLINE_TEXT_LENGTH = 40;
 const MIN_INLINE_WINDOW_WIDTH = 180;
 
 export interface ComposerHandle {
-	/** Inserts a suggestion before any typed text, in place of an earlier suggestion. */
-	prefillText(prefix: string): void;
+	prefillText(prompt: string): void;
 	startEditing(edit: MessageEdit): void;
 }
 
@@ -48,29 +48,30 @@ export function Composer({ ref, conversationId, onSubmit }: ComposerProps): Reac
 	const { width, height, fontScale } = useWindowDimensions();
 	const maxHeight = height * MAX_INPUT_WINDOW_FRACTION;
 	const inputRef = useRef<NativeTextInput>(null);
-	const { text, isEditing, setText, setEdit, submitText } = useComposerState(conversationId, onSubmit);
+	const { text, isEditing, hasChangedEdit, setText, startEditing, endEditing, submitText } = useComposerState(
+		conversationId,
+		onSubmit,
+	);
 	const isStreaming = useIsStreaming(conversationId);
 	const isStacked =
 		text.length * fontScale > MAX_INLINE_TEXT_LENGTH || width / fontScale < MIN_INLINE_WINDOW_WIDTH;
-	const cancelEditing = (): void => setEdit(undefined);
 
 	useReplyPreparation(conversationId, isStreaming);
-	useAndroidBack(isEditing, cancelEditing);
+	useAndroidBack(isEditing, endEditing);
 	useImperativeHandle(ref, () => ({
-		prefillText(prefix) {
-			const previousPrefix = SUGGESTIONS.find(({ prompt }) => text.startsWith(prompt))?.prompt ?? "";
-			setText(prefix + text.slice(previousPrefix.length));
+		prefillText(prompt) {
+			setText(applySuggestion(text, prompt));
 			inputRef.current?.focus();
 		},
 		startEditing(edit) {
-			setEdit(edit);
+			startEditing(edit);
 			inputRef.current?.focus();
 		},
 	}));
 
 	return (
 		<>
-			{isEditing && <EditBanner onCancel={cancelEditing} />}
+			{isEditing && <EditBanner onCancel={endEditing} />}
 			<CharacterCount text={text} />
 			<View style={styles.row}>
 				<View style={[styles.field, !isStacked && styles.inlineField]}>
@@ -119,6 +120,7 @@ export function Composer({ ref, conversationId, onSubmit }: ComposerProps): Reac
 					}}
 				/>
 			</View>
+			<UnsavedChangesDialog hasChanges={hasChangedEdit} />
 		</>
 	);
 }

@@ -9,7 +9,7 @@ import Animated, {
 import { createThemedStyles } from "../../theme/themed-styles";
 
 const HIGHLIGHT_DURATION_MS = 2_500;
-const FADE = { duration: 600 };
+const FADE_TIMING = { duration: 600 };
 
 /** Tints the row of the message that a search result opened, then fades. */
 export function MatchHighlight(): ReactElement {
@@ -18,7 +18,7 @@ export function MatchHighlight(): ReactElement {
 	const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
 	useEffect(() => {
-		opacity.set(withDelay(HIGHLIGHT_DURATION_MS, withTiming(0, FADE), ReduceMotion.Never));
+		opacity.set(withDelay(HIGHLIGHT_DURATION_MS, withTiming(0, FADE_TIMING), ReduceMotion.Never));
 	}, [opacity]);
 
 	return <Animated.View style={[styles.highlight, fadeStyle]} />;

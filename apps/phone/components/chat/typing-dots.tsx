@@ -13,7 +13,7 @@ import { RADIUS } from "../../theme/tokens";
 import { useBubbleStyles } from "./bubble-styles";
 
 const DOT_DELAYS_MS = [0, 160, 320];
-const PULSE = { duration: 480 };
+const PULSE_TIMING = { duration: 480 };
 
 function Dot({ delayMs }: { delayMs: number }): ReactElement {
 	const styles = useStyles();
@@ -24,7 +24,7 @@ function Dot({ delayMs }: { delayMs: number }): ReactElement {
 	}));
 
 	useEffect(() => {
-		pulse.set(withDelay(delayMs, withRepeat(withTiming(1, PULSE), -1, true)));
+		pulse.set(withDelay(delayMs, withRepeat(withTiming(1, PULSE_TIMING), -1, true)));
 		return () => cancelAnimation(pulse);
 	}, [pulse, delayMs]);
 

@@ -1,4 +1,5 @@
-import { useLayoutEffect, useRef, useState } from "react";
+import { useState } from "react";
+import useLatestCallback from "use-latest-callback";
 import { useUnsentText } from "./use-unsent-text";
 
 export interface MessageEdit {
@@ -12,44 +13,48 @@ export type SubmitMessage = (text: string, editedMessageId: string | undefined) 
 interface ComposerState {
 	text: string;
 	isEditing: boolean;
+	/** An edit is not stored, so leaving the screen would discard its changes. */
+	hasChangedEdit: boolean;
 	setText(text: string): void;
-	setEdit(edit: MessageEdit | undefined): void;
+	/** Keeps the typed text if that message is being edited already. */
+	startEditing(message: MessageEdit): void;
+	endEditing(): void;
 	submitText(): Promise<void>;
 }
 
 /** An edit is held apart from the unsent text, which returns when the edit ends. */
 export function useComposerState(conversationId: string, submitMessage: SubmitMessage): ComposerState {
 	const [unsentText, setUnsentText] = useUnsentText(conversationId);
-	const [edit, setEdit] = useState<MessageEdit>();
-	const isSubmittingRef = useRef(false);
-	const latestUnsentTextRef = useRef(unsentText);
-	const text = edit?.text ?? unsentText;
+	const [editedMessage, setEditedMessage] = useState<MessageEdit>();
+	const [editText, setEditText] = useState("");
+	const isEditing = editedMessage !== undefined;
+	const text = isEditing ? editText : unsentText;
+	const endEditing = (): void => setEditedMessage(undefined);
 
-	useLayoutEffect(() => {
-		latestUnsentTextRef.current = unsentText;
-	}, [unsentText]);
+	// Keeps whatever was typed while the message was being stored.
+	const removeSentText = useLatestCallback((sentText: string) => {
+		if (unsentText.startsWith(sentText)) setUnsentText(unsentText.slice(sentText.length));
+	});
 
-	/** Keeps whatever was typed while the message was being stored. */
-	function removeSubmittedText(): void {
-		const latestText = latestUnsentTextRef.current;
-		if (latestText.startsWith(text)) setUnsentText(latestText.slice(text.length));
+	function startEditing(message: MessageEdit): void {
+		if (message.messageId === editedMessage?.messageId) return;
+		setEditedMessage(message);
+		setEditText(message.text);
 	}
 
 	async function submitText(): Promise<void> {
-		if (isSubmittingRef.current) return;
-		isSubmittingRef.current = true;
-		const isSent = await submitMessage(text, edit?.messageId);
-		isSubmittingRef.current = false;
-		if (!isSent) return;
-		if (edit) setEdit(undefined);
-		else removeSubmittedText();
+		if (!(await submitMessage(text, editedMessage?.messageId))) return;
+		if (isEditing) endEditing();
+		else removeSentText(text);
 	}
 
 	return {
 		text,
-		isEditing: edit !== undefined,
-		setText: (nextText) => (edit ? setEdit({ ...edit, text: nextText }) : setUnsentText(nextText)),
-		setEdit,
+		isEditing,
+		hasChangedEdit: isEditing && editText !== editedMessage.text,
+		setText: isEditing ? setEditText : setUnsentText,
+		startEditing,
+		endEditing,
 		submitText,
 	};
 }

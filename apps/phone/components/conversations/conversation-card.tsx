@@ -1,17 +1,13 @@
 import { getProviderKind, getProviderName } from "@amble/core/providers/provider-ids";
-import Cloud from "lucide-react-native/icons/cloud";
-import Monitor from "lucide-react-native/icons/monitor";
-import Smartphone from "lucide-react-native/icons/smartphone";
 import type { ReactElement, ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { createThemedStyles } from "../../theme/themed-styles";
 import { GUTTER, RADIUS, SPACING } from "../../theme/tokens";
 import { COMPACT_MAX_FONT_SCALE } from "../../theme/typography";
+import { PROVIDER_KIND_ICONS } from "../providers/provider-icon";
 import { Badge } from "../ui/badge";
 import { Pressable, type PressableProps } from "../ui/pressable";
 import { Text } from "../ui/text";
-
-const PROVIDER_KIND_ICONS = { desktopHost: Monitor, onDevice: Smartphone, cloud: Cloud };
 
 interface ConversationCardProps extends Omit<PressableProps, "children" | "style"> {
 	title: ReactNode;
@@ -43,12 +39,12 @@ export function ConversationCard({
 					{time}
 				</Text>
 			</View>
-			<View style={styles.line}>
+			<View style={[styles.line, styles.snippetLine]}>
 				<Text
 					variant="secondary"
 					color="mutedText"
 					numberOfLines={snippetLineCount + extraLineCount}
-					style={styles.mainText}
+					style={[styles.mainText, styles.snippet]}
 				>
 					{snippet}
 				</Text>
@@ -74,5 +70,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
 		backgroundColor: colors.card,
 	},
 	line: { flexDirection: "row", alignItems: "center", gap: SPACING.md, minHeight: 24 },
+	snippetLine: { alignItems: "flex-start" },
+	// Centres the first line on the badge.
+	snippet: { marginTop: 2 },
 	mainText: { flex: 1, textAlign: "left" },
 }));

@@ -7,13 +7,15 @@ import { GUTTER, SPACING } from "../../theme/tokens";
 import { Text } from "../ui/text";
 import { useBottomPadding } from "../ui/use-bottom-padding";
 import { ConversationRow } from "./conversation-row";
+import { RowTransition } from "./row-transition";
 import { START_BAR_HEIGHT, StartBar } from "./start-bar";
 import { SyncStatusLine } from "./sync-status-line";
 import type { OpenConversationOverlay } from "./use-conversation-actions";
 import { useNowMs } from "./use-now-ms";
+import { useRowPhases } from "./use-row-phases";
 
 const ESTIMATED_CARD_HEIGHT = 96;
-const ROW_TRANSITION = LinearTransition.duration(220);
+const REORDER_TRANSITION = LinearTransition.duration(220);
 
 interface ConversationListProps {
 	conversationIds: string[];
@@ -21,6 +23,7 @@ interface ConversationListProps {
 }
 
 export function ConversationList({ conversationIds, openOverlay }: ConversationListProps): ReactElement {
+	const rows = useRowPhases(conversationIds);
 	const nowMs = useNowMs();
 	const paddingBottom = useBottomPadding() + START_BAR_HEIGHT;
 	const closeSwipedRowRef = useRef<() => void>(undefined);
@@ -29,16 +32,18 @@ export function ConversationList({ conversationIds, openOverlay }: ConversationL
 		<>
 			<AnimatedLegendList
 				aria-label="Conversations"
-				data={conversationIds}
+				data={rows}
 				extraData={nowMs}
-				keyExtractor={(conversationId) => conversationId}
+				keyExtractor={(row) => row.id}
 				renderItem={({ item }) => (
-					<ConversationRow
-						conversationId={item}
-						nowMs={nowMs}
-						closeSwipedRowRef={closeSwipedRowRef}
-						openOverlay={openOverlay}
-					/>
+					<RowTransition phase={item.phase}>
+						<ConversationRow
+							conversationId={item.id}
+							nowMs={nowMs}
+							closeSwipedRowRef={closeSwipedRowRef}
+							openOverlay={openOverlay}
+						/>
+					</RowTransition>
 				)}
 				ListHeaderComponent={
 					<View style={styles.header}>
@@ -49,7 +54,7 @@ export function ConversationList({ conversationIds, openOverlay }: ConversationL
 					</View>
 				}
 				estimatedItemSize={ESTIMATED_CARD_HEIGHT}
-				itemLayoutAnimation={ROW_TRANSITION}
+				itemLayoutAnimation={REORDER_TRANSITION}
 				recycleItems={false}
 				showImmediately
 				onScrollBeginDrag={Keyboard.dismiss}

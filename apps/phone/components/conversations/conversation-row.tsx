@@ -24,10 +24,14 @@ export const ConversationRow = memo(function ConversationRow({
 	closeSwipedRowRef,
 	openOverlay,
 }: ConversationRowProps): ReactElement | null {
-	const summary = useStoreRow("conversations", conversationId);
+	const storedSummary = useStoreRow("conversations", conversationId);
+	// The last summary outlives a deletion, so that the row can fade out.
+	const [summary, setSummary] = useState(storedSummary);
 	const swipeableRef = useRef<SwipeableMethods>(null);
 	const [isSwiped, setIsSwiped] = useState(false);
 	const closeRow = useCallback(() => swipeableRef.current?.close(), []);
+
+	if (storedSummary && storedSummary !== summary) setSummary(storedSummary);
 	if (!summary) return null;
 
 	function handleSwipeStart(): void {

@@ -1,5 +1,4 @@
-import type { SearchUpdate } from "@amble/core/conversations/search";
-import { formatCount } from "@amble/core/utilities/count-format";
+import { describeSearch } from "@amble/core/conversations/describe-search";
 import { formatListTime } from "@amble/core/utilities/time-format";
 import SearchX from "lucide-react-native/icons/search-x";
 import type { ReactElement } from "react";
@@ -14,17 +13,6 @@ import { HighlightedText } from "./highlighted-text";
 import { openChat } from "./navigation";
 import { useNowMs } from "./use-now-ms";
 import { useSearch } from "./use-search";
-
-function describeSearch({ status, results }: SearchUpdate): string {
-	const resultCount = formatCount(results.length, "result");
-	const descriptions = {
-		searching: "Searching…",
-		complete: resultCount,
-		limitReached: `The first ${resultCount}. Add a word to narrow them down.`,
-		failed: "Some conversations couldn’t be read. Search again to retry.",
-	};
-	return descriptions[status];
-}
 
 export function SearchResults({ query }: { query: string }): ReactElement {
 	const search = useSearch(query);

@@ -1,9 +1,8 @@
-import { describeChatError } from "@amble/core/chat/error-descriptions";
 import { selectProvider } from "@amble/core/providers/provider-settings";
-import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useClient } from "../../hooks/use-client";
 import { useObservable } from "../../hooks/use-observable";
+import { HostUnreachableNotice } from "../pairing/host-unreachable-notice";
 import { Button } from "../ui/button";
 import { Notice } from "../ui/notice";
 
@@ -16,9 +15,6 @@ interface SyncHelpProps {
 export function SyncHelp({ status, hostName }: SyncHelpProps): ReactElement {
 	const { database, hostConnection } = useClient();
 	const isConnecting = useObservable(hostConnection.state).status === "connecting";
-	const retryButton = (
-		<Button label="Try again" size="small" isBusy={isConnecting} onPress={() => hostConnection.reconnect()} />
-	);
 
 	switch (status) {
 		case "paused":
@@ -35,21 +31,7 @@ export function SyncHelp({ status, hostName }: SyncHelpProps): ReactElement {
 				</Notice>
 			);
 		case "unreachable":
-			return (
-				<Notice
-					tone="warning"
-					title="Your desktop isn’t answering"
-					detail={`${describeChatError("host_unreachable").detail} If its address changed, pair again.`}
-				>
-					{retryButton}
-					<Button
-						label="Pair again"
-						variant="raised"
-						size="small"
-						onPress={() => router.navigate("/pairing")}
-					/>
-				</Notice>
-			);
+			return <HostUnreachableNotice />;
 		case "storageFailed":
 			return (
 				<Notice
@@ -57,7 +39,12 @@ export function SyncHelp({ status, hostName }: SyncHelpProps): ReactElement {
 					title="A device may be out of space"
 					detail={`Free some up on this phone or on ${hostName}, then try again. Nothing is lost.`}
 				>
-					{retryButton}
+					<Button
+						label="Try again"
+						size="small"
+						isBusy={isConnecting}
+						onPress={() => hostConnection.reconnect()}
+					/>
 				</Notice>
 			);
 	}

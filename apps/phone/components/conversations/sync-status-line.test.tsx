@@ -9,10 +9,11 @@ const EMPTY_OUTBOX = { messageCount: 0, changeCount: 0 };
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-function renderStatusLine(initialStatus) {
+function renderStatusLine(initialStatus, { isOnline = true } = {}) {
 	const client = {
 		database: { store: createAppStore() },
 		hostConnection: { state: createObservable({ status: "unreachable" }), reconnect: jest.fn() },
+		isOnline: createObservable(isOnline),
 		syncStatus: createObservable(initialStatus),
 	};
 	render(
@@ -69,6 +70,14 @@ it("says what to check and offers to pair again while the host is unreachable", 
 
 	expect(screen.getByRole("alert")).toHaveTextContent(/same network or VPN/);
 	expect(screen.getByRole("button", { name: "Pair again" })).toBeOnTheScreen();
+});
+
+it("names the phone's network as the cause while offline", () => {
+	renderStatusLine({ status: "unreachable", ...EMPTY_OUTBOX }, { isOnline: false });
+
+	fireEvent.press(screen.getByRole("button", { name: "Can’t reach your desktop" }));
+
+	expect(screen.getByRole("alert")).toHaveTextContent(/^This phone is offline/);
 });
 
 it("resumes a paused sync by selecting the desktop", () => {

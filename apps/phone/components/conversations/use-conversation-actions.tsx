@@ -1,16 +1,15 @@
-import { deleteConversation, isTitleTooLong, renameConversation } from "@amble/core/conversations/actions";
-import { MAX_TITLE_LENGTH } from "@amble/core/limits";
+import { deleteConversation, renameConversation, validateTitle } from "@amble/core/conversations/actions";
 import { findRow } from "@amble/core/store/schema";
 import Pencil from "lucide-react-native/icons/pencil";
 import Share from "lucide-react-native/icons/share";
 import Trash from "lucide-react-native/icons/trash";
 import { type ReactElement, useCallback, useState } from "react";
 import { useClient } from "../../hooks/use-client";
-import { useShareConversation } from "../../hooks/use-share-conversation";
 import { Dialog } from "../ui/dialog";
 import { Menu, type MenuAnchor, type MenuItem } from "../ui/menu";
 import { PromptDialog } from "../ui/prompt-dialog";
-import { getStorageErrorMessage, showStorageError } from "../ui/toast";
+import { showStorageError } from "../ui/toast";
+import { useShareConversation } from "./use-share-conversation";
 
 type OverlayName = "menu" | "rename" | "delete";
 
@@ -26,10 +25,6 @@ interface ConversationActions {
 	overlays: ReactElement;
 }
 
-function validateTitle(title: string): string | undefined {
-	return isTitleTooLong(title) ? `Use ${MAX_TITLE_LENGTH} characters or fewer.` : undefined;
-}
-
 /** The menu and dialogs that rename, share and delete a conversation. */
 export function useConversationActions(onDeleted?: () => void): ConversationActions {
 	const { database } = useClient();
@@ -40,7 +35,6 @@ export function useConversationActions(onDeleted?: () => void): ConversationActi
 		title: "",
 		anchor: {},
 	});
-	const [renameError, setRenameError] = useState<string>();
 	const closeOverlay = (): void => setOverlayName(undefined);
 
 	const openOverlay = useCallback<OpenConversationOverlay>(
@@ -52,15 +46,9 @@ export function useConversationActions(onDeleted?: () => void): ConversationActi
 		[database],
 	);
 
-	async function submitTitle(input: string): Promise<void> {
-		setRenameError(undefined);
-		try {
-			// Saving an unchanged automatic title would stop it from following the first message.
-			if (input !== title) await renameConversation(database, conversationId, input);
-			closeOverlay();
-		} catch {
-			setRenameError(getStorageErrorMessage());
-		}
+	async function saveTitle(input: string): Promise<void> {
+		// Saving an unchanged automatic title would stop it from following the first message.
+		if (input !== title) await renameConversation(database, conversationId, input);
 	}
 
 	function confirmDeletion(): void {
@@ -92,9 +80,8 @@ export function useConversationActions(onDeleted?: () => void): ConversationActi
 				initialValue={title}
 				confirmLabel="Save"
 				validate={validateTitle}
-				submitError={renameError}
-				onSubmit={submitTitle}
-				onCancel={closeOverlay}
+				onSave={saveTitle}
+				onClose={closeOverlay}
 			/>
 			<Dialog
 				isOpen={overlayName === "delete"}

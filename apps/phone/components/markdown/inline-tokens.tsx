@@ -2,10 +2,9 @@ import { isOpenableLink } from "@amble/core/chat/markdown-blocks";
 import type { MarkedToken, Token } from "marked";
 import type { ReactElement, ReactNode } from "react";
 import { Text } from "react-native";
-import { useServices } from "../../hooks/use-services";
+import { useOpenLink } from "../../hooks/use-open-link";
 import { createThemedStyles } from "../../theme/themed-styles";
 import { FONT_FAMILIES } from "../../theme/typography";
-import { showToast } from "../ui/toast";
 
 /** Each combination of weight and slant is a font family, so nested emphasis has to know both. */
 interface Emphasis {
@@ -65,14 +64,10 @@ function InlineToken({ token, ...emphasis }: Emphasis & { token: MarkedToken }):
 
 function Link({ href, children }: { href: string; children: ReactNode }): ReactElement {
 	const styles = useStyles();
-	const { openUrl } = useServices();
-
-	function openLink(): void {
-		openUrl(href).catch(() => showToast("No app on this phone can open that link.", "error"));
-	}
+	const openLink = useOpenLink();
 
 	return (
-		<Text role="link" style={styles.link} onPress={openLink}>
+		<Text role="link" style={styles.link} onPress={() => openLink(href)}>
 			{children}
 		</Text>
 	);

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { createThemedStyles } from "../../theme/themed-styles";
-import { SPACING } from "../../theme/tokens";
+import { RADIUS, SPACING } from "../../theme/tokens";
 import { COMPACT_MAX_FONT_SCALE } from "../../theme/typography";
 import { FieldError } from "../ui/field-error";
 import { Text } from "../ui/text";
@@ -70,10 +70,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
 	cells: { flexDirection: "row", gap: SPACING.sm },
 	cell: {
 		flex: 1,
-		height: 60,
+		height: 56,
 		alignItems: "center",
 		justifyContent: "center",
-		borderRadius: 16,
+		borderRadius: RADIUS.tile,
 		borderWidth: 1,
 		borderColor: colors.card,
 		backgroundColor: colors.card,

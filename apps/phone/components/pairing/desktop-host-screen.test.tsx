@@ -34,6 +34,16 @@ it("refuses an invalid address", async () => {
 	expect(await screen.findByText(/^Enter an address like/)).toBeOnTheScreen();
 });
 
+it("keeps the typed address after a failed write", async () => {
+	const { phone } = await renderPairedPhone({ initialUrl });
+	phone.services.keyValueStorage.failWritesAfter(0);
+
+	await addAddress("localhost");
+
+	expect(await screen.findByRole("alert")).toHaveTextContent(/^Couldn’t save/);
+	expect(screen.getByLabelText("Address")).toHaveDisplayValue("localhost");
+});
+
 it("offers to pair again while the desktop is unreachable", async () => {
 	const { desktop } = await renderPairedPhone({ initialUrl });
 

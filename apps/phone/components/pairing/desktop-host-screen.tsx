@@ -6,6 +6,7 @@ import { formatTimeAgo } from "@amble/core/utilities/time-format";
 import { router } from "expo-router";
 import Cpu from "lucide-react-native/icons/cpu";
 import Lock from "lucide-react-native/icons/lock";
+import MonitorSmartphone from "lucide-react-native/icons/monitor-smartphone";
 import Unlink from "lucide-react-native/icons/unlink";
 import { type ReactElement, useState } from "react";
 import { useClient } from "../../hooks/use-client";
@@ -18,17 +19,16 @@ import { OpenChatButton } from "../providers/open-chat-button";
 import { ProviderHero } from "../providers/provider-hero";
 import { Button } from "../ui/button";
 import { Dialog } from "../ui/dialog";
+import { HeroIcon } from "../ui/hero-icon";
 import { ListRow } from "../ui/list-row";
 import { ListSection } from "../ui/list-section";
 import { Notice } from "../ui/notice";
 import { Screen } from "../ui/screen";
+import { StatusMessage } from "../ui/status-message";
 import { showStorageError } from "../ui/toast";
 import { HostAddresses } from "./host-addresses";
 import { describeHostProblem } from "./host-problem";
-
-function openPairing(): void {
-	router.push("/pairing");
-}
+import { HostUnreachableNotice } from "./host-unreachable-notice";
 
 function getModelList(connection: HostConnectionState, problem: ErrorDescription | undefined): ModelList {
 	if (problem) return { status: "failed", error: problem };
@@ -41,9 +41,12 @@ export function DesktopHostScreen(): ReactElement {
 	if (pairing) return <PairedHostScreen pairing={pairing} />;
 
 	return (
-		<Screen title="Desktop" footer={<Button label="Pair your desktop" size="large" onPress={openPairing} />}>
-			<ProviderHero
-				providerId="desktopHost"
+		<Screen
+			title="Desktop"
+			footer={<Button label="Pair your desktop" size="large" onPress={() => router.navigate("/pairing")} />}
+		>
+			<StatusMessage
+				illustration={<HeroIcon icon={MonitorSmartphone} tone="neutral" />}
 				title="Not paired"
 				detail="Pair this phone to use your computer’s models and keep your conversations on both."
 			/>
@@ -55,13 +58,13 @@ function PairedHostScreen({ pairing }: { pairing: HostPairing }): ReactElement {
 	const client = useClient();
 	const connection = useObservable(client.hostConnection.state);
 	const { name, label, tone, model } = useProviderStatus("desktopHost");
-	const [openOverlay, setOpenOverlay] = useState<"modelSheet" | "unpairDialog">();
+	const [overlayName, setOverlayName] = useState<"modelSheet" | "unpairDialog">();
 	const problem = describeHostProblem(connection, name);
 	const isUnreachable = connection.status === "unreachable";
 	const lastSeen = formatTimeAgo(pairing.lastSeenAt ?? pairing.pairedAt, client.database.getNowMs());
 
 	function closeOverlay(): void {
-		setOpenOverlay(undefined);
+		setOverlayName(undefined);
 	}
 
 	function unpairHost(): void {
@@ -74,19 +77,11 @@ function PairedHostScreen({ pairing }: { pairing: HostPairing }): ReactElement {
 			<ProviderHero
 				providerId="desktopHost"
 				title={name}
-				detail="Your computer’s models answer, and your conversations sync while you use it."
+				detail="Its models answer, and your conversations sync while you use it."
 			/>
-			{problem && (
-				<Notice tone="warning" {...problem}>
-					{isUnreachable && (
-						<>
-							<Button label="Try again" size="small" onPress={() => client.hostConnection.reconnect()} />
-							<Button label="Pair again" variant="raised" size="small" onPress={openPairing} />
-						</>
-					)}
-				</Notice>
-			)}
-			<ListSection>
+			{isUnreachable && <HostUnreachableNotice />}
+			{problem && !isUnreachable && <Notice tone="warning" {...problem} />}
+			<ListSection footer={`Fingerprint ${formatFingerprint(pairing.hostPublicKey)}`}>
 				<ListRow
 					icon={Lock}
 					title="Encrypted connection"
@@ -99,28 +94,28 @@ function PairedHostScreen({ pairing }: { pairing: HostPairing }): ReactElement {
 					title="Model"
 					subtitle={model || "Your desktop’s default"}
 					accessory="chevron"
-					onPress={() => setOpenOverlay("modelSheet")}
+					onPress={() => setOverlayName("modelSheet")}
 				/>
 				<DefaultProviderRow providerId="desktopHost" />
 			</ListSection>
 			<HostAddresses pairing={pairing} />
-			<ListSection footer={`Fingerprint ${formatFingerprint(pairing.hostPublicKey)}`}>
+			<ListSection>
 				<ListRow
 					icon={Unlink}
 					title="Unpair this desktop"
 					isDestructive
-					onPress={() => setOpenOverlay("unpairDialog")}
+					onPress={() => setOverlayName("unpairDialog")}
 				/>
 			</ListSection>
 			<ModelSheet
 				providerId="desktopHost"
-				isOpen={openOverlay === "modelSheet"}
+				isOpen={overlayName === "modelSheet"}
 				modelList={getModelList(connection, problem)}
 				onRetry={client.hostConnection.reconnect}
 				onClose={closeOverlay}
 			/>
 			<Dialog
-				isOpen={openOverlay === "unpairDialog"}
+				isOpen={overlayName === "unpairDialog"}
 				title={`Unpair ${name}?`}
 				message="Sync stops. Each device keeps the conversations it has."
 				confirmLabel="Unpair"

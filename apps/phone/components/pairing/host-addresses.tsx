@@ -31,10 +31,10 @@ export function HostAddresses({ pairing }: { pairing: HostPairing }): ReactEleme
 		return port === pairing.port ? undefined : `Leave out the port. Every address uses ${pairing.port}.`;
 	}
 
-	function addAddress(input: string): void {
-		setIsPromptOpen(false);
+	async function addAddress(input: string): Promise<void> {
 		const address = parseHostAddress(input)?.address;
-		if (address) addCustomAddress(database, address).then(hostConnection.checkConnection, showStorageError);
+		if (address) await addCustomAddress(database, address);
+		void hostConnection.checkConnection();
 	}
 
 	function removeAddress(address: string): void {
@@ -70,8 +70,8 @@ export function HostAddresses({ pairing }: { pairing: HostPairing }): ReactEleme
 				confirmLabel="Add"
 				inputProps={ADDRESS_INPUT_PROPS}
 				validate={validateAddress}
-				onSubmit={addAddress}
-				onCancel={() => setIsPromptOpen(false)}
+				onSave={addAddress}
+				onClose={() => setIsPromptOpen(false)}
 			/>
 		</>
 	);

@@ -22,11 +22,11 @@ export function ScanPanel(): ReactElement {
 	const pairHost = usePairHost();
 	const [state, setState] = useState<ScanState>({ status: "scanning" });
 	// The camera reports a code many times a second, and five failed attempts lock pairing.
-	const lastScannedText = useRef("");
+	const lastScannedTextRef = useRef("");
 
 	async function handleScan(text: string): Promise<void> {
-		if (state.status === "pairing" || text === lastScannedText.current) return;
-		lastScannedText.current = text;
+		if (state.status === "pairing" || text === lastScannedTextRef.current) return;
+		lastScannedTextRef.current = text;
 		const payload = parsePairingPayload(text);
 		setState({ status: payload ? "pairing" : "unknownCode" });
 		const reason = payload && (await pairHost(payload));
@@ -34,7 +34,7 @@ export function ScanPanel(): ReactElement {
 	}
 
 	function restartScan(): void {
-		lastScannedText.current = "";
+		lastScannedTextRef.current = "";
 		setState({ status: "scanning" });
 	}
 

@@ -7,6 +7,7 @@ import Eye from "lucide-react-native/icons/eye";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import { type ReactElement, useState } from "react";
 import { useClient } from "../../hooks/use-client";
+import { useOpenLink } from "../../hooks/use-open-link";
 import { useServices } from "../../hooks/use-services";
 import { Button } from "../ui/button";
 import { IconButton } from "../ui/icon-button";
@@ -14,7 +15,6 @@ import { ListRow } from "../ui/list-row";
 import { ListSection } from "../ui/list-section";
 import { Screen } from "../ui/screen";
 import { TextField } from "../ui/text-field";
-import { showToast } from "../ui/toast";
 import { ProviderHero } from "./provider-hero";
 import { VENDOR_DETAILS } from "./vendor-details";
 
@@ -42,7 +42,8 @@ function describeKeyProblem(problem: ApiKeyProblem): string {
 
 export function ApiKeyForm({ vendor, onSaved, onCancel }: ApiKeyFormProps): ReactElement {
 	const { database } = useClient();
-	const { cloudProviders, openUrl } = useServices();
+	const { cloudProviders } = useServices();
+	const openLink = useOpenLink();
 	const [input, setInput] = useState("");
 	const [error, setError] = useState<string>();
 	const [isRevealed, setIsRevealed] = useState(false);
@@ -114,9 +115,7 @@ export function ApiKeyForm({ vendor, onSaved, onCancel }: ApiKeyFormProps): Reac
 					title="Get a key"
 					subtitle={new URL(keyPageUrl).hostname}
 					accessory="chevron"
-					onPress={() =>
-						openUrl(keyPageUrl).catch(() => showToast("No app on this phone can open that link.", "error"))
-					}
+					onPress={() => openLink(keyPageUrl)}
 				/>
 			</ListSection>
 		</Screen>

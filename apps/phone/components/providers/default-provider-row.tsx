@@ -15,7 +15,7 @@ export function DefaultProviderRow({ providerId }: { providerId: ProviderId }): 
 		<ListRow
 			icon={Star}
 			title={isDefault ? "Default provider" : "Make default"}
-			subtitle="Used each time Amble starts"
+			subtitle="Used at every launch"
 			accessory="check"
 			isChecked={isDefault}
 			onPress={() => setDefaultProvider(database, providerId).catch(showStorageError)}

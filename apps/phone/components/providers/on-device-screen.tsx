@@ -41,7 +41,7 @@ const AVAILABILITY_NOTICES: Partial<Record<OnDeviceAvailability | "checking", No
 	downloading: {
 		icon: Download,
 		title: "Your phone is downloading the model",
-		detail: "This can take a while. Keep it on Wi-Fi; you can leave this screen.",
+		detail: "Stay on Wi-Fi. This can take a while, and you can leave this screen.",
 	},
 };
 

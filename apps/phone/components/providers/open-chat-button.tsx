@@ -3,6 +3,7 @@ import type { ProviderId } from "@amble/core/providers/provider-ids";
 import { router, useNavigation } from "expo-router";
 import type { ReactElement } from "react";
 import { useClient } from "../../hooks/use-client";
+import { useFocusedCallback } from "../../hooks/use-focused-callback";
 import { useProviderStatus } from "../../hooks/use-provider-status";
 import { useSelectProvider } from "../../hooks/use-select-provider";
 import { openChat } from "../conversations/navigation";
@@ -17,7 +18,7 @@ export function OpenChatButton({ providerId }: { providerId: ProviderId }): Reac
 	const selectProvider = useSelectProvider();
 	const { name } = useProviderStatus(providerId);
 
-	function startChat(): void {
+	const startChat = useFocusedCallback(() => {
 		selectProvider(providerId);
 		const routeNames = navigation.getState()?.routes.map((route) => route.name) ?? [];
 		const screenCount = routeNames
@@ -29,7 +30,7 @@ export function OpenChatButton({ providerId }: { providerId: ProviderId }): Reac
 		}
 		router.dismissTo("/");
 		openChat(getNewConversationId(database));
-	}
+	});
 
 	return (
 		<Button

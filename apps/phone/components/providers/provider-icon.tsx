@@ -13,7 +13,7 @@ import type { ColorName } from "../../theme/colors";
 import { Icon } from "../ui/icon";
 import { Text } from "../ui/text";
 
-const PROVIDER_KIND_ICONS: Record<ProviderKind, LucideIcon> = {
+export const PROVIDER_KIND_ICONS: Record<ProviderKind, LucideIcon> = {
 	desktopHost: Monitor,
 	onDevice: Smartphone,
 	cloud: Cloud,

@@ -37,7 +37,7 @@ export function ProviderPicker({ isOpen, onClose }: ProviderPickerProps): ReactE
 
 	function openRoute(route: string): void {
 		onClose();
-		router.push(route);
+		router.navigate(route);
 	}
 
 	function renderRow(providerId: ProviderId): ReactElement {

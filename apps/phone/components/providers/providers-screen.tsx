@@ -17,8 +17,8 @@ export function ProvidersScreen(): ReactElement {
 	const currentProviderId = useCurrentProviderId();
 	const [initialProviderId] = useState(currentProviderId);
 	const { addedProviderId } = useLocalSearchParams<{ addedProviderId?: string }>();
-	const isJustSetUp = currentProviderId === addedProviderId || currentProviderId !== initialProviderId;
-	const newProviderId = isJustSetUp ? currentProviderId : undefined;
+	const hasNewProvider = currentProviderId === addedProviderId || currentProviderId !== initialProviderId;
+	const newProviderId = hasNewProvider ? currentProviderId : undefined;
 
 	useEffect(() => {
 		void hostConnection.checkConnection();
@@ -57,7 +57,7 @@ function ProviderRow({ providerId }: { providerId: ProviderId }): ReactElement {
 			hasStatusDot={tone !== "neutral"}
 			badge={isDefault ? "Default" : undefined}
 			accessory="chevron"
-			onPress={() => router.push(getProviderRoute(providerId, isSelectable))}
+			onPress={() => router.navigate(getProviderRoute(providerId, isSelectable))}
 		/>
 	);
 }

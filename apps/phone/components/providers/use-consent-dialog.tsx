@@ -11,20 +11,20 @@ interface ConsentDialog {
 export function useConsentDialog(): ConsentDialog {
 	const [isOpen, setIsOpen] = useState(false);
 	const [vendorName, setVendorName] = useState("");
-	const resolveConsent = useRef<(isGranted: boolean) => void>(undefined);
+	const resolveConsentRef = useRef<(isGranted: boolean) => void>(undefined);
 
 	function requestConsent(vendor: CloudVendor): Promise<boolean> {
-		resolveConsent.current?.(false);
+		resolveConsentRef.current?.(false);
 		setVendorName(PROVIDER_NAMES[vendor]);
 		setIsOpen(true);
 		return new Promise((resolve) => {
-			resolveConsent.current = resolve;
+			resolveConsentRef.current = resolve;
 		});
 	}
 
 	function answerRequest(isGranted: boolean): void {
 		setIsOpen(false);
-		resolveConsent.current?.(isGranted);
+		resolveConsentRef.current?.(isGranted);
 	}
 
 	const consentDialog = (

@@ -16,7 +16,7 @@ import { Screen } from "../ui/screen";
 import { Text } from "../ui/text";
 import { TextField } from "../ui/text-field";
 import { showStorageError, showToast } from "../ui/toast";
-import { UnsavedChangesDialog } from "./unsaved-changes-dialog";
+import { UnsavedChangesDialog } from "../ui/unsaved-changes-dialog";
 
 export function InstructionsScreen(): ReactElement {
 	const { database } = useClient();

@@ -9,7 +9,7 @@ import { useTheme } from "../../theme/theme-provider";
 const GRAIN_TILE = require("../../assets/grain.png");
 
 const FAINT_OPACITY = { light: 0.16, dark: 0.3 };
-const FADE = { duration: 600 };
+const FADE_TIMING = { duration: 600 };
 
 interface DuskGradientProps {
 	/** From 0 to 1, animated on change. The default is the faint strength for the current scheme. */
@@ -26,7 +26,7 @@ export function DuskGradient({
 	const gradientId = useId();
 	const { scheme } = useTheme();
 	const targetOpacity = opacity ?? FAINT_OPACITY[scheme];
-	const animatedStyle = useAnimatedStyle(() => ({ opacity: withTiming(targetOpacity, FADE) }));
+	const animatedStyle = useAnimatedStyle(() => ({ opacity: withTiming(targetOpacity, FADE_TIMING) }));
 
 	return (
 		<Animated.View aria-hidden style={[StyleSheet.absoluteFill, styles.layer, animatedStyle]}>

@@ -3,6 +3,7 @@ import { type ReactElement, useEffect } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { SPACING } from "../../theme/tokens";
 import { Icon } from "./icon";
+import { LineMarker } from "./line-marker";
 import { Text } from "./text";
 
 export function FieldError({ message }: { message: string }): ReactElement {
@@ -13,7 +14,9 @@ export function FieldError({ message }: { message: string }): ReactElement {
 
 	return (
 		<View accessible role="alert" style={styles.row}>
-			<Icon icon={CircleAlert} color="error" />
+			<LineMarker textVariant="secondary">
+				<Icon icon={CircleAlert} size={16} color="error" />
+			</LineMarker>
 			<Text variant="secondary" color="error" style={styles.message}>
 				{message}
 			</Text>
@@ -22,6 +25,6 @@ export function FieldError({ message }: { message: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-	row: { flexDirection: "row", gap: SPACING.sm, paddingHorizontal: SPACING.xs },
+	row: { flexDirection: "row", gap: SPACING.sm, paddingHorizontal: 6 },
 	message: { flex: 1 },
 });

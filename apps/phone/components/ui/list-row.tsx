@@ -7,6 +7,7 @@ import { TONE_COLOR_NAMES, type Tone } from "../../theme/colors";
 import { SPACING } from "../../theme/tokens";
 import { Badge } from "./badge";
 import { Icon } from "./icon";
+import { LineMarker } from "./line-marker";
 import { Pressable, type PressableProps } from "./pressable";
 import { StatusDot } from "./status-dot";
 import { SwitchIndicator } from "./switch-indicator";
@@ -62,7 +63,11 @@ export function ListRow({
 					</Text>
 					{subtitle ? (
 						<View style={styles.statusLine}>
-							{hasStatusDot && <StatusDot tone={subtitleTone} />}
+							{hasStatusDot && (
+								<LineMarker textVariant="secondary">
+									<StatusDot tone={subtitleTone} />
+								</LineMarker>
+							)}
 							<Text
 								variant="secondary"
 								color={TONE_COLOR_NAMES[subtitleTone].foreground}
@@ -111,6 +116,6 @@ const styles = StyleSheet.create({
 	// The badge wraps below the labels when they would otherwise be narrower than their flexBasis.
 	body: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACING.xs },
 	labels: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
-	statusLine: { flexDirection: "row", alignItems: "center", gap: 6 },
+	statusLine: { flexDirection: "row", gap: 6 },
 	subtitle: { flexShrink: 1 },
 });

@@ -52,7 +52,7 @@ function getMenuPosition(anchor: MenuAnchor, windowWidth: number, windowHeight: 
 export function Menu({ isOpen, anchor, title, items, onClose }: MenuProps): ReactElement {
 	const styles = useStyles();
 	const { width, height } = useWindowDimensions();
-	const selectedItem = useRef<MenuItem>(undefined);
+	const selectedItemRef = useRef<MenuItem>(undefined);
 	const progress = useSharedValue(0);
 	const animatedStyle = useAnimatedStyle(() => ({
 		opacity: progress.get(),
@@ -60,13 +60,13 @@ export function Menu({ isOpen, anchor, title, items, onClose }: MenuProps): Reac
 	}));
 
 	function selectItem(item: MenuItem): void {
-		selectedItem.current = item;
+		selectedItemRef.current = item;
 		onClose();
 	}
 
 	function runSelectedItem(): void {
-		selectedItem.current?.onSelect();
-		selectedItem.current = undefined;
+		selectedItemRef.current?.onSelect();
+		selectedItemRef.current = undefined;
 	}
 
 	return (

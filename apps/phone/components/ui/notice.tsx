@@ -9,6 +9,7 @@ import { TONE_COLOR_NAMES, type Tone } from "../../theme/colors";
 import { useTheme } from "../../theme/theme-provider";
 import { RADIUS, SPACING } from "../../theme/tokens";
 import { Icon } from "./icon";
+import { LineMarker } from "./line-marker";
 import { Text } from "./text";
 
 const TONE_ICONS: Record<Tone, LucideIcon> = {
@@ -51,7 +52,9 @@ export function Notice({
 		<View style={[styles.notice, toneStyle, style]}>
 			<View accessible role="alert" aria-live="polite" style={styles.message}>
 				<View style={styles.titleRow}>
-					<Icon icon={icon} size={18} color={foreground} />
+					<LineMarker textVariant="body">
+						<Icon icon={icon} size={18} color={foreground} />
+					</LineMarker>
 					<Text weight="medium" color={tone === "neutral" ? "text" : foreground} style={styles.title}>
 						{title}
 					</Text>
@@ -71,7 +74,7 @@ export function Notice({
 const styles = StyleSheet.create({
 	notice: { gap: SPACING.md, padding: SPACING.lg, borderRadius: RADIUS.bubble, borderWidth: 1 },
 	message: { gap: SPACING.xs },
-	titleRow: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+	titleRow: { flexDirection: "row", gap: SPACING.sm },
 	title: { flex: 1 },
 	code: { fontSize: 12, lineHeight: 16 },
 	actions: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },

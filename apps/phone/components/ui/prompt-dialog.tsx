@@ -2,6 +2,7 @@ import { type ReactElement, useState } from "react";
 import { Dialog } from "./dialog";
 import { TextField } from "./text-field";
 import type { TextInputProps } from "./text-input";
+import { getStorageErrorMessage } from "./toast";
 
 interface PromptDialogProps {
 	isOpen: boolean;
@@ -11,12 +12,11 @@ interface PromptDialogProps {
 	initialValue?: string;
 	confirmLabel: string;
 	/** Returns the error to show, or undefined for a valid value. It applies from the first submission on. */
-	validate?: (value: string) => string | undefined;
-	/** The reason why the submitted value could not be saved. */
-	submitError?: string;
+	validate: (value: string) => string | undefined;
 	inputProps?: TextInputProps;
-	onSubmit: (value: string) => void;
-	onCancel: () => void;
+	/** The dialog closes once this resolves. A rejection is shown as a failed write, and the text is kept. */
+	onSave: (value: string) => Promise<void>;
+	onClose: () => void;
 }
 
 /** The dialog with one text field, which returns to `initialValue` each time that it opens. */
@@ -25,13 +25,14 @@ export function PromptDialog({
 	label,
 	initialValue = "",
 	validate,
-	submitError,
 	inputProps,
-	onSubmit,
+	onSave,
+	onClose,
 	...dialogProps
 }: PromptDialogProps): ReactElement {
 	const [value, setValue] = useState(initialValue);
 	const [hasSubmitted, setHasSubmitted] = useState(false);
+	const [saveError, setSaveError] = useState<string>();
 	const [wasOpen, setWasOpen] = useState(isOpen);
 
 	if (isOpen !== wasOpen) {
@@ -42,7 +43,9 @@ export function PromptDialog({
 
 	function submitValue(): void {
 		setHasSubmitted(true);
-		if (validate?.(value) === undefined) onSubmit(value);
+		setSaveError(undefined);
+		if (validate(value) === undefined)
+			onSave(value).then(onClose, () => setSaveError(getStorageErrorMessage()));
 	}
 
 	return (
@@ -50,12 +53,13 @@ export function PromptDialog({
 			isOpen={isOpen}
 			isBackdropDisabled={value !== initialValue}
 			onConfirm={submitValue}
+			onCancel={onClose}
 			{...dialogProps}
 		>
 			<TextField
 				label={label}
 				value={value}
-				error={hasSubmitted ? (validate?.(value) ?? submitError) : undefined}
+				error={hasSubmitted ? (validate(value) ?? saveError) : undefined}
 				autoFocus
 				selectTextOnFocus
 				enterKeyHint="done"

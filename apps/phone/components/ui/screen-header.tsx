@@ -1,8 +1,10 @@
 import { router } from "expo-router";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useFocusedCallback } from "../../hooks/use-focused-callback";
+import { createThemedStyles } from "../../theme/themed-styles";
 import { GUTTER, MIN_TOUCH_SIZE, SPACING } from "../../theme/tokens";
 import { COMPACT_MAX_FONT_SCALE } from "../../theme/typography";
 import { IconButton } from "./icon-button";
@@ -17,6 +19,7 @@ export function navigateBack(): void {
 interface ScreenHeaderProps {
 	title: string;
 	onBack?: () => void;
+	hasSeparator: boolean;
 	/** One `IconButton`. */
 	trailing?: ReactNode;
 	/** Shown under the title. */
@@ -26,14 +29,17 @@ interface ScreenHeaderProps {
 export function ScreenHeader({
 	title,
 	onBack = navigateBack,
+	hasSeparator,
 	trailing,
 	children,
 }: ScreenHeaderProps): ReactElement {
+	const styles = useStyles();
 	const insets = useSafeAreaInsets();
+	const handleBack = useFocusedCallback(onBack);
 
 	return (
-		<View style={[styles.header, { marginTop: insets.top }]}>
-			<IconButton icon={ChevronLeft} label="Back" iconSize={22} onPress={() => onBack()} />
+		<View style={[styles.header, hasSeparator && styles.separated, { marginTop: insets.top }]}>
+			<IconButton icon={ChevronLeft} label="Back" iconSize={22} onPress={() => handleBack()} />
 			<View style={styles.center}>
 				<Text
 					role="heading"
@@ -50,14 +56,17 @@ export function ScreenHeader({
 	);
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
 	header: {
 		flexDirection: "row",
 		alignItems: "center",
 		gap: SPACING.md,
 		paddingHorizontal: GUTTER,
 		paddingVertical: SPACING.sm,
+		borderBottomWidth: 1,
+		borderBottomColor: "transparent",
 	},
+	separated: { borderBottomColor: colors.hairline },
 	center: { flex: 1, alignItems: "center", gap: 2 },
 	trailing: { minWidth: MIN_TOUCH_SIZE },
-});
+}));

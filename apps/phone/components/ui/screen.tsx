@@ -5,6 +5,7 @@ import { createThemedStyles } from "../../theme/themed-styles";
 import { GUTTER, SPACING } from "../../theme/tokens";
 import { ScreenHeader } from "./screen-header";
 import { useBottomPadding } from "./use-bottom-padding";
+import { useContentOverflow } from "./use-content-overflow";
 
 /** Space between the caret and the keyboard, for the rest of the field and its error. */
 const CARET_CLEARANCE = 72;
@@ -21,21 +22,25 @@ export function Screen({ title, onBack, footer, children }: ScreenProps): ReactE
 	const styles = useStyles();
 	const bottomPadding = useBottomPadding();
 	const [footerHeight, setFooterHeight] = useState(0);
+	const [isScrolled, setIsScrolled] = useState(false);
+	const { hasOverflow, measurementProps } = useContentOverflow();
 
 	return (
 		<View style={styles.screen}>
-			<ScreenHeader title={title} onBack={onBack} />
+			<ScreenHeader title={title} onBack={onBack} hasSeparator={isScrolled} />
 			<KeyboardAwareScrollView
 				bottomOffset={CARET_CLEARANCE + (footer ? footerHeight - bottomPadding : 0)}
 				keyboardShouldPersistTaps="handled"
 				contentContainerStyle={[styles.content, { paddingBottom: footer ? GUTTER : bottomPadding }]}
+				onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > SPACING.sm)}
+				{...measurementProps}
 			>
 				{children}
 			</KeyboardAwareScrollView>
 			{footer ? (
 				<KeyboardStickyView offset={{ opened: bottomPadding - SPACING.sm }}>
 					<View
-						style={[styles.footer, { paddingBottom: bottomPadding }]}
+						style={[styles.footer, hasOverflow && styles.separatedFooter, { paddingBottom: bottomPadding }]}
 						onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
 					>
 						{footer}
@@ -52,7 +57,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
 	footer: {
 		gap: SPACING.sm,
 		paddingHorizontal: GUTTER,
-		paddingTop: SPACING.sm,
+		paddingTop: SPACING.md,
+		borderTopWidth: 1,
+		borderTopColor: "transparent",
 		backgroundColor: colors.background,
 	},
+	separatedFooter: { borderTopColor: colors.hairline },
 }));

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useState } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-native-reanimated";
@@ -9,6 +9,7 @@ import { GUTTER, MOTION, RADIUS, SPACING } from "../../theme/tokens";
 import { Overlay } from "./overlay";
 import { Text } from "./text";
 import { useBottomPadding } from "./use-bottom-padding";
+import { useContentOverflow } from "./use-content-overflow";
 
 const DRAG_ACTIVATION_DISTANCE = 10;
 const DISMISS_PROGRESS = 0.7;
@@ -20,20 +21,16 @@ interface SheetProps {
 	title: string;
 	subtitle?: string;
 	onClose: () => void;
-	/** Called after the closing animation, when another overlay may open. */
-	onClosed?: () => void;
 	children: ReactNode;
 }
 
-export function Sheet({ isOpen, title, subtitle, onClose, onClosed, children }: SheetProps): ReactElement {
+export function Sheet({ isOpen, title, subtitle, onClose, children }: SheetProps): ReactElement {
 	const styles = useStyles();
 	const marginTop = useSafeAreaInsets().top + SPACING.xl;
 	const paddingBottom = useBottomPadding();
 	const progress = useSharedValue(0);
 	const sheetHeight = useSharedValue(useWindowDimensions().height);
-	const [viewportHeight, setViewportHeight] = useState(0);
-	const [contentHeight, setContentHeight] = useState(0);
-	const isScrollable = contentHeight > viewportHeight + 1;
+	const { hasOverflow, measurementProps } = useContentOverflow();
 	const slideStyle = useAnimatedStyle(() => ({
 		transform: [{ translateY: (1 - progress.get()) * sheetHeight.get() }],
 	}));
@@ -41,7 +38,7 @@ export function Sheet({ isOpen, title, subtitle, onClose, onClosed, children }: 
 	// Scrollable content keeps its own vertical gesture, which leaves the header for dragging.
 	const dragGesture = Gesture.Pan()
 		.activeOffsetY(DRAG_ACTIVATION_DISTANCE)
-		.hitSlop(isScrollable ? HEADER_DRAG_AREA : 0)
+		.hitSlop(hasOverflow ? HEADER_DRAG_AREA : 0)
 		.onUpdate((event) => {
 			progress.set(1 - Math.max(0, event.translationY) / sheetHeight.get());
 		})
@@ -51,13 +48,7 @@ export function Sheet({ isOpen, title, subtitle, onClose, onClosed, children }: 
 		});
 
 	return (
-		<Overlay
-			shouldDismissKeyboard
-			isOpen={isOpen}
-			progress={progress}
-			onDismiss={onClose}
-			onClosed={onClosed}
-		>
+		<Overlay shouldDismissKeyboard isOpen={isOpen} progress={progress} onDismiss={onClose}>
 			<View style={[styles.container, { marginTop }]}>
 				<GestureDetector gesture={dragGesture}>
 					<Animated.View
@@ -76,11 +67,10 @@ export function Sheet({ isOpen, title, subtitle, onClose, onClosed, children }: 
 							) : null}
 						</View>
 						<ScrollView
-							scrollEnabled={isScrollable}
+							scrollEnabled={hasOverflow}
 							keyboardShouldPersistTaps="handled"
 							contentContainerStyle={[styles.content, { paddingBottom }]}
-							onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
-							onContentSizeChange={(_width, height) => setContentHeight(height)}
+							{...measurementProps}
 						>
 							{children}
 						</ScrollView>

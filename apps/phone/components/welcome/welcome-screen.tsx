@@ -6,6 +6,7 @@ import type { ReactElement } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useClient } from "../../hooks/use-client";
+import { useFocusedCallback } from "../../hooks/use-focused-callback";
 import { GUTTER, SHORT_WINDOW_HEIGHT, SPACING } from "../../theme/tokens";
 import { Avatar } from "../avatar/avatar";
 import { Button } from "../ui/button";
@@ -32,14 +33,14 @@ export function WelcomeScreen(): ReactElement {
 	const paddingBottom = useBottomPadding();
 	const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
 
-	/** Conversations becomes the root of the stack, with `setupRoute` above it. */
-	function completeFirstLaunch(setupRoute?: Href): void {
+	// Conversations becomes the root of the stack, with `setupRoute` above it.
+	const completeFirstLaunch = useFocusedCallback((setupRoute?: Href) => {
 		database.store.setValue("hasCompletedFirstLaunch", true);
 		// After a failed write, the only effect is that this screen shows again at the next launch.
 		database.saveSettings({ hasCompletedFirstLaunch: true }).catch(() => undefined);
 		router.replace("/");
 		if (setupRoute) router.push(setupRoute);
-	}
+	});
 
 	return (
 		<DarkRoute>

@@ -2,26 +2,25 @@ import { type ChatErrorCode, getChatErrorCode, mapStorageError } from "@amble/co
 import type { Turn } from "@amble/core/chat/chat-service";
 import { grantVendorConsent } from "@amble/core/providers/cloud/vendor-disclosure";
 import { isCloudVendor } from "@amble/core/providers/provider-ids";
-import { type ReactElement, useCallback, useState } from "react";
-import { ProviderPicker } from "../components/providers/provider-picker";
-import { useConsentDialog } from "../components/providers/use-consent-dialog";
-import { useClient } from "./use-client";
+import { type ReactElement, useRef, useState } from "react";
+import { useClient } from "../../hooks/use-client";
+import { useConsentDialog } from "../providers/use-consent-dialog";
 
 interface TurnRequest {
-	/** Runs a send, edit or retry. Resolves with false if it was refused, and never rejects. */
+	/** Runs a send, edit or retry. Resolves with false if it was refused or another one is pending. */
 	requestTurn(startTurn: () => Promise<Turn>): Promise<boolean>;
 	/** The reason for the last refusal, for `TurnNotice`. */
 	refusalCode: ChatErrorCode | undefined;
 	clearRefusal(): void;
-	/** The overlays that a refusal can open. Render it once. */
-	turnDialog: ReactElement;
+	consentDialog: ReactElement;
 }
 
-export function useTurnRequest(conversationId: string): TurnRequest {
+export function useTurnRequest(conversationId: string, onProviderRequired: () => void): TurnRequest {
 	const { database } = useClient();
 	const { requestConsent, consentDialog } = useConsentDialog();
+	const isPendingRef = useRef(false);
 	const [refusalCode, setRefusalCode] = useState<ChatErrorCode>();
-	const clearRefusal = useCallback(() => setRefusalCode(undefined), []);
+	const clearRefusal = (): void => setRefusalCode(undefined);
 
 	async function startTurnWithConsent(startTurn: () => Promise<Turn>): Promise<boolean> {
 		try {
@@ -36,21 +35,21 @@ export function useTurnRequest(conversationId: string): TurnRequest {
 		return true;
 	}
 
-	function requestTurn(startTurn: () => Promise<Turn>): Promise<boolean> {
+	async function requestTurn(startTurn: () => Promise<Turn>): Promise<boolean> {
+		if (isPendingRef.current) return false;
+		isPendingRef.current = true;
 		clearRefusal();
-		return startTurnWithConsent(startTurn).catch((error) => {
-			setRefusalCode(getChatErrorCode(error));
+		try {
+			return await startTurnWithConsent(startTurn);
+		} catch (error) {
+			const errorCode = getChatErrorCode(error);
+			setRefusalCode(errorCode);
+			if (errorCode === "no_provider" || errorCode === "offline_switch_required") onProviderRequired();
 			return false;
-		});
+		} finally {
+			isPendingRef.current = false;
+		}
 	}
 
-	const isProviderRequired = refusalCode === "no_provider" || refusalCode === "offline_switch_required";
-	const turnDialog = (
-		<>
-			{consentDialog}
-			<ProviderPicker isOpen={isProviderRequired} onClose={clearRefusal} />
-		</>
-	);
-
-	return { requestTurn, refusalCode, clearRefusal, turnDialog };
+	return { requestTurn, refusalCode, clearRefusal, consentDialog };
 }

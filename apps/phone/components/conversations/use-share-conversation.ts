@@ -1,8 +1,8 @@
 import { createMarkdownFile } from "@amble/core/conversations/markdown-file";
 import { useCallback } from "react";
-import { showToast } from "../components/ui/toast";
-import { useClient } from "./use-client";
-import { useServices } from "./use-services";
+import { useClient } from "../../hooks/use-client";
+import { useServices } from "../../hooks/use-services";
+import { showToast } from "../ui/toast";
 
 /** Returns a function that shares a conversation as a Markdown file. It reports a failure with a toast. */
 export function useShareConversation(): (conversationId: string) => void {

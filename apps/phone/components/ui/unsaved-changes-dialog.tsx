@@ -1,7 +1,7 @@
 import { useNavigation } from "expo-router";
 import { type NavigationAction, usePreventRemove } from "expo-router/react-navigation";
 import { type ReactElement, useState } from "react";
-import { Dialog } from "../ui/dialog";
+import { Dialog } from "./dialog";
 
 /** Asks before the back button, the back gesture or a link leaves a screen with unsaved changes. */
 export function UnsavedChangesDialog({ hasChanges }: { hasChanges: boolean }): ReactElement {

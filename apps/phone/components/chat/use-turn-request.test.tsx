@@ -1,11 +1,11 @@
 import { saveApiKey } from "@amble/core/providers/cloud/api-keys";
 import { screen } from "@testing-library/react-native";
-import { SAMPLE_CONVERSATIONS, storeSampleConversations } from "../../../dev/phone/sample-conversations";
-import { ACCEPTED_KEY, getRefusalKey } from "../../../dev/test-keys";
-import { saveAnthropicKey, submitApiKey, switchProvider } from "../../../test/phone/provider-steps";
-import { pressButton, sendMessage } from "../../../test/phone/render-chat";
-import { renderPhoneApp } from "../../../test/phone/render-phone-app";
-import { CHAT_URL } from "../../../test/support/test-chat";
+import { SAMPLE_CONVERSATIONS, storeSampleConversations } from "../../../../dev/phone/sample-conversations";
+import { ACCEPTED_KEY, getRefusalKey } from "../../../../dev/test-keys";
+import { saveAnthropicKey, submitApiKey, switchProvider } from "../../../../test/phone/provider-steps";
+import { pressButton, sendMessage } from "../../../../test/phone/render-chat";
+import { renderPhoneApp } from "../../../../test/phone/render-phone-app";
+import { CHAT_URL } from "../../../../test/support/test-chat";
 
 describe("with no provider", () => {
 	beforeEach(async () => {

@@ -1,0 +1,35 @@
+import { screen, waitFor } from "@testing-library/react-native";
+import { enterText, pressButton, renderChat, selectMenuItem } from "../../../../test/phone/render-chat";
+
+it("renames the conversation", async () => {
+	await renderChat(["Hello", "Hi."]);
+	await pressButton("More");
+	await selectMenuItem("Rename");
+
+	await enterText("Title", "Greetings");
+	await pressButton("Save");
+
+	expect(await screen.findByRole("heading", { name: "Greetings" })).toBeOnTheScreen();
+});
+
+it("shares the conversation as a Markdown file", async () => {
+	const { services } = await renderChat(["Hello", "Hi."]);
+	const shareSpy = jest.spyOn(services.privacy, "shareFile");
+	await pressButton("More");
+
+	await selectMenuItem("Share as Markdown");
+
+	await waitFor(() =>
+		expect(shareSpy).toHaveBeenCalledWith(expect.objectContaining({ name: "amble-hello.md" })),
+	);
+});
+
+it("returns to the list after deleting the conversation", async () => {
+	await renderChat(["Hello", "Hi."]);
+	await pressButton("More");
+	await selectMenuItem("Delete");
+
+	await pressButton("Delete");
+
+	expect(await screen.findByText("No conversations yet")).toBeOnTheScreen();
+});
