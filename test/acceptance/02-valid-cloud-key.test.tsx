@@ -4,7 +4,7 @@ import { submitApiKey } from "../phone/provider-steps";
 import { pressButton } from "../phone/render-chat";
 import { renderPhoneApp } from "../phone/render-phone-app";
 
-describe("Valid cloud key entered", () => {
+describe("Valid cloud key entered. Tap Test.", () => {
 	beforeEach(async () => {
 		await renderPhoneApp({ isFirstLaunch: true });
 		await pressButton(/^Add a cloud key/);

@@ -23,7 +23,7 @@ async function askAfterSwitching() {
 	return device;
 }
 
-describe("Conversation with 3 messages via cloud", () => {
+describe("Conversation with 3 messages via cloud. Switch to the on-device model and ask “what did I say first?”.", () => {
 	it("gets an on-device reply that references the first message", async () => {
 		await askAfterSwitching();
 

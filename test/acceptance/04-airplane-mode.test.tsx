@@ -4,7 +4,7 @@ import { sendMessage } from "../phone/render-chat";
 import { renderPhoneApp } from "../phone/render-phone-app";
 import { CHAT_URL } from "../support/test-chat";
 
-describe("Airplane mode on, on-device model available", () => {
+describe("Airplane mode on, on-device model available. Open the Provider Picker.", () => {
 	beforeEach(async () => {
 		await renderPhoneApp({
 			initialUrl: CHAT_URL,

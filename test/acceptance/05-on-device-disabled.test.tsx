@@ -4,7 +4,7 @@ import { pressButton } from "../phone/render-chat";
 import { renderPhoneApp } from "../phone/render-phone-app";
 import { CHAT_URL } from "../support/test-chat";
 
-describe("On-device model disabled in settings", () => {
+describe("On-device model disabled in settings. Select it.", () => {
 	beforeEach(async () => {
 		await renderPhoneApp({
 			initialUrl: CHAT_URL,

@@ -14,7 +14,7 @@ async function scanDesktopCode() {
 	return desktop;
 }
 
-describe("Desktop showing a QR code", () => {
+describe("Desktop showing a QR code. Scan it with the phone.", () => {
 	it("shows the host as Connected after the phone scans it", async () => {
 		await scanDesktopCode();
 

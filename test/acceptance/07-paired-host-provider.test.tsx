@@ -4,7 +4,7 @@ import { readLatestTexts, renderPairedPhone } from "../phone/render-with-desktop
 import { CHAT_URL } from "../support/test-chat";
 
 // The benchmark measures the 2 s limit of this check.
-describe("Paired and using the host provider", () => {
+describe("Paired and using the host provider. Send a message on the phone.", () => {
 	it("stores the phone's message on the desktop before the reply starts", async () => {
 		const { desktop } = await renderPairedPhone({ initialUrl: CHAT_URL });
 		desktop.fakeRunner.configure({ pauseAfterTokenCount: 0 });

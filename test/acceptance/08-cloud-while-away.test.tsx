@@ -18,7 +18,7 @@ async function chatWithCloudProvider() {
 	return desktop.app.database;
 }
 
-describe("Phone used a cloud provider while away", () => {
+describe("Phone used a cloud provider while away. Reconnect to the host.", () => {
 	it("keeps the messages queued on the phone", async () => {
 		const desktopDatabase = await chatWithCloudProvider();
 

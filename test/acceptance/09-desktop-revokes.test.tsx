@@ -11,7 +11,7 @@ async function sendAfterRevocation() {
 	return { desktop, errorTitle: await screen.findByText("This phone isn’t paired") };
 }
 
-describe("Desktop revokes the phone", () => {
+describe("Desktop revokes the phone. The phone sends a message.", () => {
 	it("shows an error under the next message", async () => {
 		const { errorTitle } = await sendAfterRevocation();
 

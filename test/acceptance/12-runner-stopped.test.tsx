@@ -11,7 +11,7 @@ async function sendWhileRunnerIsStopped() {
 	return desktop;
 }
 
-describe("Local runner stopped on the desktop", () => {
+describe("Local runner stopped on the desktop. Send a message.", () => {
 	it("reports runner_unavailable on the phone", async () => {
 		await sendWhileRunnerIsStopped();
 
