@@ -35,6 +35,8 @@ const SECRET_LOCATIONS: Record<DesktopSession["secretLocation"], NoticeText> = {
 	},
 };
 
+const SCREENS_BY_STATUS = { running: "chat", needsRecovery: "recovery", stopped: "stopped" } as const;
+
 interface SessionGlobal {
 	data_directory: string;
 	secret_location: NoticeText;
@@ -64,8 +66,9 @@ export function bindSession(
 	const sessionGlobal = context.getGlobal<SessionGlobal>("Session");
 	const cleanups: (() => void)[] = [];
 
+	/** In reverse order: a walk that ends hands its words to the composer, which then stores them. */
 	function unbindScreens(): void {
-		for (const cleanup of cleanups.splice(0)) cleanup();
+		for (const cleanup of cleanups.splice(0).reverse()) cleanup();
 	}
 
 	function showState(state: DesktopState): void {
@@ -79,8 +82,7 @@ export function bindSession(
 				voice,
 			);
 		}
-		const screens = { running: "chat", needsRecovery: "recovery", stopped: "stopped" } as const;
-		context.screen.setValue(screens[state.status]);
+		context.screen.setValue(SCREENS_BY_STATUS[state.status]);
 	}
 
 	sessionGlobal.data_directory = session.dataDirectory;

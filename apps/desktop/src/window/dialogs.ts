@@ -18,8 +18,8 @@ interface DialogState {
 	close(isConfirmed: boolean): void;
 }
 
-/** Returns an error to show, or an empty string. */
-type ValidateText = (text: string) => string;
+/** Returns an error to show, or undefined for a valid `text`. */
+type ValidateText = (text: string) => string | undefined;
 
 export interface Dialogs {
 	confirmAction(text: DialogText, kind: "confirmation" | "destructive"): Promise<boolean>;
@@ -38,14 +38,14 @@ export function bindDialogs(appWindow: AppWindow, reportError: (error: unknown) 
 	function openDialog(
 		content: DialogState["content"],
 		text = "",
-		validateText: ValidateText = () => "",
+		validateText?: ValidateText,
 	): Promise<boolean> {
 		if (dialogState.is_open) return Promise.resolve(false);
 		Object.assign(dialogState, { content, text, error: "", is_open: true });
 		return new Promise((resolve) => {
 			const handlers = {
 				validate_text(): void {
-					dialogState.error = validateText(dialogState.text);
+					dialogState.error = validateText?.(dialogState.text) ?? "";
 				},
 				close(isConfirmed: boolean): void {
 					dialogState.is_open = false;

@@ -27,15 +27,15 @@ export async function openWindow(session: DesktopSession, voice: VoiceServices):
 	setXdgAppId("amble");
 	appWindow.show();
 	const getCurrentMinute = (): number => Math.floor(Date.now() / MINUTE_MS);
-	const isOnScreen = createObservable(true);
+	const isWindowVisible = createObservable(true);
 	const currentMinute = createObservable(getCurrentMinute());
-	const context = createWindowContext(appWindow, { isOnScreen, currentMinute });
+	const context = createWindowContext(appWindow, { isWindowVisible, currentMinute });
 	const unbindSession = bindSession(context, session, voice);
 
 	function show(): void {
 		appWindow.show();
 		appWindow.window.minimized = false;
-		isOnScreen.setValue(true);
+		isWindowVisible.setValue(true);
 	}
 
 	const tray = (await hasSystemTray()) ? new ui.AppTray() : undefined;
@@ -45,11 +45,11 @@ export async function openWindow(session: DesktopSession, voice: VoiceServices):
 	async function quitIfUnreachable(): Promise<void> {
 		if (!appWindow.window.visible && !(tray && (await hasSystemTray()))) quitEventLoop();
 	}
-	isOnScreen.subscribe(quitIfUnreachable);
+	isWindowVisible.subscribe(quitIfUnreachable);
 	currentMinute.subscribe(quitIfUnreachable);
 
 	const pollTimer = setInterval(() => {
-		isOnScreen.setValue(appWindow.window.visible && !appWindow.window.minimized);
+		isWindowVisible.setValue(appWindow.window.visible && !appWindow.window.minimized);
 		currentMinute.setValue(getCurrentMinute());
 	}, VISIBILITY_POLL_INTERVAL_MS);
 

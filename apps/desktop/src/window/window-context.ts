@@ -32,14 +32,16 @@ interface Navigation {
 export interface WindowContext {
 	screen: WritableObservable<Screen>;
 	/** False while the window is closed or minimized. */
-	isOnScreen: Observable<boolean>;
+	isWindowVisible: Observable<boolean>;
 	/** Changes once a minute, for texts such as "3 minutes ago". */
 	currentMinute: Observable<number>;
 	dialogs: Dialogs;
 	showToast: ShowToast;
 	openUrl(url: string): void;
 	getGlobal<Global>(globalName: string): Global;
-	/** A handler that throws or rejects shows a toast, with the wording of its code if it is a ChatError. */
+	/** Shows a toast, with the wording of the code if `error` is a ChatError. */
+	reportError(error: unknown): void;
+	/** An exception or a rejection of a handler goes to `reportError`. */
 	bindCallbacks<Target extends object>(target: Target, handlers: CallbackHandlers<Target>): void;
 }
 
@@ -70,7 +72,7 @@ function describeError(error: unknown): ErrorDescription {
 
 export function createWindowContext(
 	appWindow: AppWindow,
-	polledValues: Pick<WindowContext, "isOnScreen" | "currentMinute">,
+	polledValues: Pick<WindowContext, "isWindowVisible" | "currentMinute">,
 ): WindowContext {
 	const showToast = bindToast(appWindow);
 	const reportError = (error: unknown): void => showToast({ tone: "error", ...describeError(error) });
@@ -94,6 +96,7 @@ export function createWindowContext(
 		dialogs: bindDialogs(appWindow, reportError),
 		showToast,
 		openUrl,
+		reportError,
 		getGlobal: (globalName) => getGlobal(appWindow, globalName),
 		bindCallbacks: (target, handlers) => bindCallbacks(target, handlers, reportError),
 	};

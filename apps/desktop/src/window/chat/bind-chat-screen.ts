@@ -15,7 +15,7 @@ interface ChatGlobal {
 	is_stored: boolean;
 	suggestions: readonly Suggestion[];
 	run_action(action: ConversationAction): void;
-	reload(): void;
+	reload_messages(): void;
 }
 
 export interface ChatScreen {
@@ -77,7 +77,7 @@ export function bindChatScreen(context: BindingContext): ChatScreen {
 	chatGlobal.suggestions = SUGGESTIONS;
 	context.bindCallbacks(chatGlobal, {
 		run_action: (action) => runConversationAction(context, action, conversationId.getValue()),
-		reload: () => selectConversation(conversationId.getValue()),
+		reload_messages: () => selectConversation(conversationId.getValue()),
 	});
 	loadMessages();
 

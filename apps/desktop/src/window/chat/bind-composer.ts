@@ -1,6 +1,7 @@
 import { getChatErrorCode } from "@amble/core/chat/chat-error";
 import type { ErrorDescription } from "@amble/core/chat/error-descriptions";
-import { SUGGESTIONS } from "@amble/core/chat/suggestions";
+import { checkMessageLength } from "@amble/core/chat/message-text";
+import { applySuggestion } from "@amble/core/chat/suggestions";
 import { readUnsentText, saveUnsentText } from "@amble/core/conversations/unsent-text";
 import { RUNNER_NAMES } from "@amble/core/providers/provider-ids";
 import { createEmitter, type Emitter } from "@amble/core/utilities/emitter";
@@ -8,7 +9,6 @@ import type { Observable } from "@amble/core/utilities/observable";
 import { debounce } from "es-toolkit/function";
 import { NO_NOTICE } from "../structs";
 import type { BindingContext } from "../window-context";
-import { checkMessageLength } from "./length-hint";
 import { describeDesktopError } from "./message-description";
 
 const SAVE_DELAY_MS = 400;
@@ -37,10 +37,6 @@ export interface Composer {
 	/** Sets the unsent text aside until the edit is sent or cancelled. */
 	startEdit(questionId: string, text: string): void;
 	sentMessages: Pick<Emitter<void>, "subscribe">;
-}
-
-function removeSuggestion(text: string): string {
-	return text.slice(SUGGESTIONS.find(({ prompt }) => text.startsWith(prompt))?.prompt.length);
 }
 
 export function bindComposer(
@@ -135,7 +131,7 @@ export function bindComposer(
 	context.addCleanup(scheduleSave.flush);
 	context.bindCallbacks(composer, {
 		text_edited: () => changeText(composer.text),
-		apply_suggestion: (prompt) => setText(prompt + removeSuggestion(composer.text)),
+		apply_suggestion: (prompt) => setText(applySuggestion(composer.text, prompt)),
 		send_message: sendMessage,
 		stop_reply: () => chat.stopReplies(conversationId.getValue()),
 		cancel_edit: endEdit,

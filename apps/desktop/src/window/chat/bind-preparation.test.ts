@@ -7,7 +7,7 @@ jest.mock("slint-ui", () => ({}));
 function openChat() {
 	const chat = { prepareReply: jest.fn(), cancelPreparation: jest.fn() };
 	const app = { chat, database: {}, runner: { state: createObservable({}) } };
-	const windowContext = { screen: createObservable("chat"), isOnScreen: createObservable(true) };
+	const windowContext = { screen: createObservable("chat"), isWindowVisible: createObservable(true) };
 	const isStreaming = createObservable(false);
 	const context = createBindingContext(windowContext, app, jest.fn());
 	return {
@@ -45,7 +45,7 @@ it("does not prepare when another client's reply ends", () => {
 
 it.each([
 	["screen", "host"],
-	["isOnScreen", false],
+	["isWindowVisible", false],
 ])("cancels when %s becomes %p", (name, value) => {
 	const window = openChat();
 

@@ -12,13 +12,13 @@ export function bindPreparation(
 	conversationId: Observable<string>,
 	isStreaming: Observable<boolean>,
 ): Preparation {
-	const { screen, isOnScreen } = context;
+	const { screen, isWindowVisible } = context;
 	const { chat, runner } = context.app;
 	const isChatVisible = createObservable(false);
 	let isPreparationDue = false;
 
 	function updateVisibility(): void {
-		isChatVisible.setValue(screen.getValue() === "chat" && isOnScreen.getValue());
+		isChatVisible.setValue(screen.getValue() === "chat" && isWindowVisible.getValue());
 	}
 
 	function prepareIfDue(): void {
@@ -37,6 +37,6 @@ export function bindPreparation(
 	context.addCleanup(runner.state.subscribe(requestPreparation));
 	context.observeValue(isStreaming, prepareIfDue);
 	context.observeValue(screen, updateVisibility);
-	context.observeValue(isOnScreen, updateVisibility);
+	context.observeValue(isWindowVisible, updateVisibility);
 	return { prepareAfterReply: requestPreparation };
 }

@@ -1,7 +1,6 @@
 import { mapStorageError } from "@amble/core/chat/chat-error";
-import { deleteConversation, isTitleTooLong, renameConversation } from "@amble/core/conversations/actions";
+import { deleteConversation, renameConversation, validateTitle } from "@amble/core/conversations/actions";
 import { createMarkdownFile } from "@amble/core/conversations/markdown-file";
-import { MAX_TITLE_LENGTH } from "@amble/core/limits";
 import { findRow } from "@amble/core/store/schema";
 import { saveFile } from "../../services/files";
 import type { BindingContext } from "../window-context";
@@ -12,7 +11,7 @@ const promptForTitle: RunAction = async ({ app, dialogs }, conversationId, title
 	const input = await dialogs.promptForText(
 		{ title: "Rename conversation", detail: "Title", action: "Save" },
 		title,
-		(text) => (isTitleTooLong(text) ? `Keep it to ${MAX_TITLE_LENGTH} characters.` : ""),
+		validateTitle,
 	);
 	if (input !== undefined) await mapStorageError(renameConversation(app.database, conversationId, input));
 };

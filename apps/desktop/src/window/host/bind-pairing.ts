@@ -19,28 +19,33 @@ interface PairingGlobal {
 	issue_code(): void;
 }
 
+/** Timers pause while the computer sleeps, so `state` can stay active past its expiry. */
+function applyExpiry(state: PairingState, nowMs: number): PairingState {
+	return state.status === "active" && nowMs >= state.expiresAtMs ? { status: "expired" } : state;
+}
+
 /** A code exists only while it is on screen, so nobody can guess at one that the user has forgotten. */
 export function bindPairing(context: BindingContext): void {
-	const { screen, isOnScreen } = context;
+	const { screen, isWindowVisible } = context;
 	const { database, server, pairing } = context.app;
 	const pairingGlobal = context.getGlobal<PairingGlobal>("Pairing");
 	const canShowCode = createObservable(false);
 	let countdownTimer: ReturnType<typeof setInterval> | undefined;
 
-	function showCountdown(): void {
-		const state = pairing.state.getValue();
+	function showStatus(): void {
 		const nowMs = database.getNowMs();
+		const state = applyExpiry(pairing.state.getValue(), nowMs);
+		pairingGlobal.status = state.status;
 		pairingGlobal.message = describePairing(state, nowMs);
 		if (state.status === "active")
 			pairingGlobal.countdown = `Expires in ${formatCountdown(state.expiresAtMs - nowMs)}`;
 	}
 
 	function showPairing(state: PairingState): void {
-		pairingGlobal.status = state.status;
-		showCountdown();
+		showStatus();
 		clearInterval(countdownTimer);
 		if (state.status === "active" || state.status === "locked") {
-			countdownTimer = setInterval(showCountdown, COUNTDOWN_INTERVAL_MS);
+			countdownTimer = setInterval(showStatus, COUNTDOWN_INTERVAL_MS);
 		}
 		if (state.status !== "active") return;
 		const { commands, moduleCount } = createQrPath(state.qrPayload);
@@ -51,14 +56,14 @@ export function bindPairing(context: BindingContext): void {
 
 	function updateVisibility(): void {
 		const isListening = server.state.getValue().status === "listening";
-		canShowCode.setValue(isListening && screen.getValue() === "host" && isOnScreen.getValue());
+		canShowCode.setValue(isListening && screen.getValue() === "host" && isWindowVisible.getValue());
 	}
 
 	pairingGlobal.fingerprint = server.fingerprint;
 	canShowCode.subscribe((isShown) => (isShown ? pairing.issueCode() : pairing.cancelCode()));
 	context.observeValue(pairing.state, showPairing);
 	context.observeValue(screen, updateVisibility);
-	context.observeValue(isOnScreen, updateVisibility);
+	context.observeValue(isWindowVisible, updateVisibility);
 	context.observeValue(server.state, (state) => {
 		if (state.status === "listening") pairingGlobal.addresses = formatAddresses(state.addresses, state.port);
 		updateVisibility();

@@ -60,17 +60,32 @@ export function bindRunner(context: BindingContext): void {
 		else runnerGlobal.token_error = "That doesn’t look like a token. Copy it again, with nothing around it.";
 	}
 
+	async function saveEditedUrl(): Promise<void> {
+		const isEdited = runnerGlobal.url !== runner.state.getValue().baseUrl;
+		if (!isEdited || (await mapStorageError(runner.setBaseUrl(runnerGlobal.url))) === "saved")
+			resetUrlField();
+		else runnerGlobal.url_error = "Enter an http or https address, or clear the field to use the default.";
+	}
+
+	/** The field is empty while a token is stored, so only the Remove button removes one. */
+	async function saveEditedToken(): Promise<void> {
+		if (runnerGlobal.token.trim() === "") resetTokenField();
+		else await saveToken(runnerGlobal.token);
+	}
+
+	/** A field commits its edit on loss of focus, which comes after a click and never when the screen closes. */
+	function saveEditedFields(): Promise<unknown> {
+		return Promise.all([saveEditedUrl(), saveEditedToken()]);
+	}
+
 	runnerGlobal.runners = RUNNER_KINDS.map((kind) => ({ value: kind, label: RUNNER_NAMES[kind] }));
 	context.observeValue(runner.state, showRunner);
+	context.addCleanup(context.screen.subscribe(() => saveEditedFields().catch(context.reportError)));
 	context.bindCallbacks(runnerGlobal, {
-		select_runner: (kind) => mapStorageError(runner.selectRunner(kind)),
+		select_runner: (kind) => saveEditedFields().then(() => mapStorageError(runner.selectRunner(kind))),
 		select_model: (model) => mapStorageError(runner.setDefaultModel(model)),
-		async save_url() {
-			if ((await mapStorageError(runner.setBaseUrl(runnerGlobal.url))) === "saved") resetUrlField();
-			else runnerGlobal.url_error = "Enter an http or https address, or clear the field to use the default.";
-		},
-		// The field is empty while a token is stored, so only the Remove button removes one.
-		save_token: () => (runnerGlobal.token.trim() === "" ? resetTokenField() : saveToken(runnerGlobal.token)),
+		save_url: saveEditedUrl,
+		save_token: saveEditedToken,
 		remove_token: () => saveToken(""),
 	});
 }

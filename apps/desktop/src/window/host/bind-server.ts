@@ -25,6 +25,11 @@ function createAddressOption({ address, label }: LabelledAddress): Option {
 	return { value: address, label: address === "0.0.0.0" ? label : `${label} · ${address}` };
 }
 
+/** Port 0 lets the system choose, which the empty field's placeholder says. */
+function formatPort({ port }: ServerSettings): string {
+	return port === 0 ? "" : String(port);
+}
+
 export function bindServer(context: BindingContext): void {
 	const { server } = context.app;
 	const serverGlobal = context.getGlobal<ServerGlobal>("Server");
@@ -43,12 +48,19 @@ export function bindServer(context: BindingContext): void {
 	}
 
 	function showPort(): void {
-		serverGlobal.port = String(server.settings.getValue().port);
+		serverGlobal.port = formatPort(server.settings.getValue());
 		serverGlobal.port_error = "";
 	}
 
 	function updateSettings(changes: Partial<ServerSettings>): Promise<void> {
 		return mapStorageError(server.updateSettings(changes));
+	}
+
+	async function saveEditedPort(): Promise<void> {
+		if (serverGlobal.port === formatPort(server.settings.getValue())) return showPort();
+		const port = parsePort(serverGlobal.port);
+		if (port === undefined) serverGlobal.port_error = "Enter a port from 1 to 65535.";
+		else await updateSettings({ port }).then(showPort);
 	}
 
 	// The list of addresses is read again whenever the screen opens.
@@ -57,13 +69,10 @@ export function bindServer(context: BindingContext): void {
 	}
 	context.observeValue(server.state, showServer);
 	context.observeValue(server.settings, showPort);
+	context.addCleanup(context.screen.subscribe(() => saveEditedPort().catch(context.reportError)));
 	context.bindCallbacks(serverGlobal, {
 		set_enabled: (isServerEnabled) => updateSettings({ isServerEnabled }),
 		select_address: (listenAddress) => updateSettings({ listenAddress }),
-		async save_port() {
-			const port = parsePort(serverGlobal.port);
-			if (port === undefined) serverGlobal.port_error = "Enter a port from 1 to 65535.";
-			else await updateSettings({ port }).then(showPort);
-		},
+		save_port: saveEditedPort,
 	});
 }

@@ -69,6 +69,6 @@ export function describePairing(state: PairingState, nowMs: number): NoticeText 
 		case "paired":
 			return { title: "Paired", detail: `${state.deviceName} can now use this computer’s models.` };
 		default:
-			return { title: "The server is off", detail: "Once it is on, a code for your phone appears here." };
+			return { title: "The server isn’t running", detail: "Once it is, a code for your phone appears here." };
 	}
 }

@@ -2,9 +2,9 @@ import { createMarkdownParser } from "@amble/core/chat/markdown-blocks";
 import { type Model, StyledText } from "slint-ui";
 import { ListModel } from "../list-model";
 import { type Block, flattenTokens } from "./blocks";
-import { colorMarkup, type RichText } from "./markup";
+import { applyColor, type RichText } from "./markup";
 
-const STREAM_CURSOR_MARKUP = `&#160;${colorMarkup("●", "#ff7a6b")}`;
+const STREAM_CURSOR_MARKUP = `&#160;${applyColor("●", "#ff7a6b")}`;
 
 interface TextRow {
 	styled_text: StyledText;

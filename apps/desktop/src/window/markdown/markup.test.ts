@@ -27,6 +27,15 @@ it("encodes a tag, which StyledText would reject or obey", () => {
 	expect(escapeMarkup("A <font> tag")).toBe("&#65; &#60;font&#62; ta&#103;");
 });
 
+it.each(["[]()", "![]()"])(
+	"keeps a tag inside its code span when %s and another span follow",
+	(emptyLink) => {
+		expect(renderMarkup(convertText(`\`\`<u>\`\`${emptyLink}\`b\``).markup)).toContain(
+			"<code>&lt;u&gt;</code>",
+		);
+	},
+);
+
 it("encodes indentation, which would start a code block", () => {
 	expect(escapeMarkup("!\n    b!")).toBe("&#33;\n&#32;   b&#33;");
 });

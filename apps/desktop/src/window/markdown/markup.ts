@@ -19,7 +19,7 @@ export function escapeMarkup(text: string): string {
 	return text.replace(ESCAPED_CHARACTER_PATTERN, (character) => `&#${character.codePointAt(0)};`);
 }
 
-export function colorMarkup(markup: string, color: string): string {
+export function applyColor(markup: string, color: string): string {
 	return `<font color="${color}">${markup}</font>`;
 }
 
@@ -44,11 +44,12 @@ function convertToken(token: MarkedToken): RichText {
 			return { markup: token.raw.replaceAll("\n", " "), plainText: token.text };
 		case "br":
 			return { markup: "\n", plainText: "\n" };
+		// An empty label would join the backticks of adjacent code spans, and expose their content as markup.
 		case "link":
-			return createLink(createRichText(token.tokens).plainText, token.href);
+			return createLink(createRichText(token.tokens).plainText || token.raw, token.href);
 		// Loading an image would tell its server that the reply was read.
 		case "image":
-			return createLink(token.text || token.href, token.href);
+			return createLink(token.text || token.href || token.raw, token.href);
 		case "checkbox":
 			return createLiteralText("");
 		default:

@@ -31,7 +31,7 @@ export function bindVoice(context: BindingContext, chatScreen: ChatScreen, servi
 	};
 	const dictation = createDictation(store, recognizer);
 	const readAloud = createReadAloud(store, synthesizer);
-	const walk = bindWalk(context, { recognizer, synthesizer, audio });
+	const walk = bindWalk(context, chatScreen.composer, { recognizer, synthesizer, audio });
 	const runWithSpeechModel = bindSpeechModel(context, recognition);
 	bindVoiceSettings(context, { readAloud, listVoices: synthesizer.listVoices, reportFailure });
 
@@ -83,7 +83,7 @@ export function bindVoice(context: BindingContext, chatScreen: ChatScreen, servi
 	context.observeValue(readAloud.activeId, (activeId) => {
 		voice.reading_id = activeId ?? "";
 	});
-	context.observeValue(context.isOnScreen, dictation.stopDictation);
+	context.observeValue(context.isWindowVisible, dictation.stopDictation);
 	context.observeValue(context.screen, stopAudio);
 	context.observeValue(chatScreen.conversationId, stopAudio);
 	context.addCleanup(stopAudio);

@@ -1,6 +1,8 @@
 import type { ErrorDescription } from "@amble/core/chat/error-descriptions";
 import { RUNNER_NAMES } from "@amble/core/providers/provider-ids";
 import { startWalkSession, type WalkDependencies, type WalkSession } from "@amble/core/voice/walk-session";
+import { joinTexts } from "@amble/core/voice/words";
+import type { Composer } from "../chat/bind-composer";
 import { describeDesktopError } from "../chat/message-description";
 import { getRunnerChipText } from "../host/descriptions";
 import type { BindingContext } from "../window-context";
@@ -27,6 +29,7 @@ interface WalkView {
 
 export function bindWalk(
 	context: BindingContext,
+	composer: Composer,
 	services: Pick<WalkDependencies, "recognizer" | "synthesizer" | "audio">,
 ): WalkView {
 	const { chat, runner, database } = context.app;
@@ -53,12 +56,14 @@ export function bindWalk(
 
 	function updateAnimation(): void {
 		stopAnimation?.();
-		const isVisible = context.isOnScreen.getValue() && store.getValue("avatarEnabled");
+		const isVisible = context.isWindowVisible.getValue() && store.getValue("avatarEnabled");
 		stopAnimation = session && isVisible ? startAvatarAnimation(avatarModel, session) : undefined;
 	}
 
 	function startWalk(conversationId: string): void {
 		session = startWalkSession({ ...services, conversationId, store, chat, describeError });
+		const typedText = composer.getText();
+		session.unsentText.subscribe((speech) => composer.setText(joinTexts(typedText, speech)));
 		for (const source of [session.state, session.caption]) source.subscribe(showContent);
 		for (const source of [session.mouthAmplitude, session.microphoneLevel]) source.subscribe(showLevel);
 		showContent();
@@ -82,9 +87,9 @@ export function bindWalk(
 		open_settings: () => context.screen.setValue("voice"),
 		end_walk: endWalk,
 	});
-	context.observeValue(context.isOnScreen, (isOnScreen) => {
+	context.observeValue(context.isWindowVisible, (isWindowVisible) => {
 		// The microphone is never open without a window that shows it.
-		if (!isOnScreen) session?.pauseWalk();
+		if (!isWindowVisible) session?.pauseWalk();
 		updateAnimation();
 	});
 	context.observeValue(runner.state, (state) => {

@@ -32,7 +32,7 @@ export function describeVoiceProblem(
 	if (reason === "voice_missing" && platform === "linux") {
 		return {
 			...description,
-			detail: "Install espeak-ng, or choose another language.",
+			detail: "Install espeak-ng with your package manager, or choose another language.",
 		};
 	}
 	return description;
