@@ -4,19 +4,14 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 import { createInterface } from "node:readline";
 import type { PhoneClient } from "@amble/core/phone-client";
-import type { Database } from "@amble/core/store/database";
 import { test as baseTest, expect } from "@playwright/test";
-import type { DesktopServices } from "../../../apps/desktop/src/desktop-session";
-import { openDesktopServices } from "../../../apps/desktop/src/services/desktop-services";
-import { openSecretFile } from "../../../apps/desktop/src/services/secret-location";
 import { type FakeRunner, startFakeRunner } from "../../fakes/fake-runner";
-import { openTestDatabase } from "../../support/test-database";
+import { type AccessibilityClient, connectAccessibilityClient } from "./support/accessibility-client";
+import { buildApp, type DatabaseAction, getLaunchFlags, withAppDatabase } from "./support/built-app";
 import { startPhone } from "./support/phone";
 import { type Environment, hasExited, runProgram, startProcess, stopProcess } from "./support/processes";
 import { startVirtualDesktop, type VirtualDesktop } from "./support/virtual-desktop";
 import { createWindowDriver, type WindowDriver } from "./support/window-driver";
-
-const APP_DIRECTORY = path.join(__dirname, "../../../apps/desktop");
 
 interface LaunchOptions {
 	/** A TypeScript entry to run in place of the built app. */
@@ -27,12 +22,11 @@ interface LaunchOptions {
 }
 
 export interface Desktop extends WindowDriver {
-	/** A temporary directory, which holds the data directory. */
+	/** A temporary directory, which holds `dataDirectory`. */
 	workDirectory: string;
+	dataDirectory: string;
 	/** Opens the app's stored data. The app must not be running. */
-	withDatabase<Result>(
-		action: (database: Database, services: DesktopServices) => Promise<Result>,
-	): Promise<Result>;
+	withDatabase<Result>(action: DatabaseAction<Result>): Promise<Result>;
 	/** Starts the real app, and resolves once its window has the focus. */
 	launch(options?: LaunchOptions): Promise<void>;
 	quit(): Promise<void>;
@@ -43,7 +37,7 @@ export interface Desktop extends WindowDriver {
 
 export const test = baseTest.extend<
 	{ runner: FakeRunner; phone: PhoneClient; desktop: Desktop },
-	{ virtualDesktop: VirtualDesktop; bundlePath: string }
+	{ virtualDesktop: VirtualDesktop; accessibility: AccessibilityClient; bundlePath: string }
 >({
 	virtualDesktop: [
 		async ({}, use) => {
@@ -54,13 +48,16 @@ export const test = baseTest.extend<
 		{ scope: "worker" },
 	],
 
-	bundlePath: [
-		async ({}, use) => {
-			await runProgram(process.execPath, [path.join(APP_DIRECTORY, "build.mjs")], process.env);
-			await use(path.join(APP_DIRECTORY, "dist/main.js"));
+	accessibility: [
+		async ({ virtualDesktop }, use) => {
+			const accessibility = await connectAccessibilityClient(virtualDesktop);
+			await use(accessibility);
+			accessibility.disconnect();
 		},
 		{ scope: "worker" },
 	],
+
+	bundlePath: [async ({}, use) => use(await buildApp()), { scope: "worker" }],
 
 	async runner({}, use) {
 		const runner = await startFakeRunner();
@@ -74,32 +71,19 @@ export const test = baseTest.extend<
 		await phone.close();
 	},
 
-	async desktop({ virtualDesktop, bundlePath, runner }, use, testInfo) {
-		const driver = createWindowDriver(virtualDesktop);
+	async desktop({ virtualDesktop, accessibility, bundlePath, runner }, use, testInfo) {
+		const driver = createWindowDriver(virtualDesktop, accessibility);
 		const workDirectory = await mkdtemp(path.join(tmpdir(), "amble-"));
 		const dataDirectory = path.join(workDirectory, "data");
-		const flags = [
-			"--data-directory",
-			dataDirectory,
-			"--runner-url",
-			runner.url,
-			"--listen-address",
-			"127.0.0.1",
-			"--port",
-			"0",
-		];
+		const flags = getLaunchFlags(dataDirectory, runner.url);
 		const children: ReturnType<typeof startProcess>[] = [];
 		const errorLines: string[] = [];
 
 		const desktop: Desktop = {
 			...driver,
 			workDirectory,
-			async withDatabase(action) {
-				const services = await openDesktopServices(dataDirectory, openSecretFile);
-				if (!services) throw new Error(`The data directory ${dataDirectory} is in use`);
-				const database = await openTestDatabase(services);
-				return action(database, services).finally(() => database.close().then(services.closeStorage));
-			},
+			dataDirectory,
+			withDatabase: (action) => withAppDatabase(dataDirectory, action),
 			async launch({ entryPath, environment, ignoredErrorLine } = {}) {
 				const entry = entryPath ? ["--import", "tsx", entryPath] : [bundlePath];
 				const child = startProcess(process.execPath, [...entry, ...flags], {

@@ -1,5 +1,6 @@
 import { expect, test } from "./fixtures";
 import { scanPairingCode, showPairingCode } from "./support/phone";
+import { launchWithConversation } from "./support/steps";
 
 test("leaving Host ends the pairing code", async ({ desktop, phone }) => {
 	await desktop.launch();
@@ -33,4 +34,40 @@ test("a saved token reaches LM Studio and is shown masked", async ({ desktop, ru
 
 	await desktop.waitForLabel("Running");
 	await desktop.waitForLabel("Remove token ••••••••k3Fz");
+});
+
+test("a typed port is saved when a click leaves Host", async ({ desktop }) => {
+	await launchWithConversation(desktop, ["Lisbon", "Hi."]);
+	await desktop.clickControl("Host");
+	await desktop.fillField("Port", "9750");
+
+	await desktop.clickElement("Lisbon");
+	await desktop.waitForLabel("Copy reply");
+	await desktop.quit();
+
+	expect(await desktop.withDatabase(async ({ store }) => store.getValue("port"))).toBe(9750);
+});
+
+test("a typed token is saved when a shortcut leaves Host", async ({ desktop, runner }) => {
+	runner.configure({ token: "ollama-token-k3Fz" });
+	await desktop.launch();
+	await desktop.clickControl("Host");
+	await desktop.fillField("Access token", "ollama-token-k3Fz");
+
+	await desktop.pressKeys("ctrl+n");
+
+	await desktop.waitForLabel("Ollama · demo");
+});
+
+test("a typed token stays with its runner when the other is clicked", async ({ desktop, runner }) => {
+	runner.configure({ token: "ollama-token-k3Fz" });
+	await desktop.launch();
+	await desktop.clickControl("Host");
+	await desktop.fillField("Access token", "ollama-token-k3Fz");
+
+	await desktop.clickElement("LM Studio");
+
+	await desktop.waitForLabel("LM Studio needs a valid access token");
+	await desktop.clickControl("Ollama");
+	await desktop.waitForLabel("Running");
 });

@@ -34,6 +34,17 @@ test("the keyboard alone changes the appearance", async ({ desktop }) => {
 	await expect.poll(() => desktop.isChecked("Dark")).toBe(true);
 });
 
+test("Escape leads back from a section to Settings, then to the chat", async ({ desktop }) => {
+	await desktop.launch();
+	await openSettings(desktop, "Privacy");
+
+	await desktop.pressKeys("Escape");
+	await desktop.waitForLabel("Appearance");
+	await desktop.pressKeys("Escape");
+
+	await desktop.waitForFocus("Message");
+});
+
 test("an export restores the conversations after Delete all data", async ({ desktop }) => {
 	const filePath = path.join(desktop.workDirectory, "export.json");
 	await launchWithConversation(desktop, ["Lisbon", "Start in Alfama."]);

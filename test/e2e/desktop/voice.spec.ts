@@ -48,9 +48,8 @@ test.describe("while a reply is spoken", () => {
 		await desktop.waitForLabel("Speaking");
 	});
 
-	test("the mouth opens with the audio and closes without it", async ({ desktop, virtualDesktop }) => {
-		const pollMouthCoverage = () =>
-			expect.poll(() => measureMouthCoverage(desktop, virtualDesktop), { intervals: [50] });
+	test("the mouth opens with the audio and closes without it", async ({ desktop }) => {
+		const pollMouthCoverage = () => expect.poll(() => measureMouthCoverage(desktop), { intervals: [50] });
 		await pollMouthCoverage().toBeGreaterThan(12);
 
 		await desktop.pressKeys("space");
@@ -66,8 +65,7 @@ test.describe("while a reply is spoken", () => {
 	});
 
 	test("a click interrupts it", async ({ desktop }) => {
-		await desktop.movePointer(100, 300);
-		await desktop.clickPointer(1);
+		await desktop.clickElement("Amble’s avatar");
 
 		await desktop.waitForLabel("Listening");
 	});
@@ -115,6 +113,29 @@ test("minimizing the window releases the microphone", async ({ desktop, voice, a
 	await desktop.minimizeWindow();
 
 	await expect.poll(audio.isMicrophoneOpen).toBe(false);
+});
+
+test.describe("words that are not sent yet", () => {
+	test.beforeEach(async ({ desktop, voice }) => {
+		await voice.launch({ settings: { silenceTimeoutMs: 60_000 } });
+		await desktop.fillField("Message", "Plan");
+		await voice.startWalk();
+		await voice.sayPhrase("a day in Lisbon");
+		await desktop.waitForLabel("a day in Lisbon");
+	});
+
+	test("follow the typed text after End", async ({ desktop }) => {
+		await desktop.clickControl("End");
+
+		await expect.poll(() => desktop.readField("Message")).toBe("Plan a day in Lisbon");
+	});
+
+	test("follow the typed text after a restart", async ({ desktop }) => {
+		await desktop.quit();
+		await desktop.launch();
+
+		await expect.poll(() => desktop.readField("Message")).toBe("Plan a day in Lisbon");
+	});
 });
 
 test("dictation follows the typed text", async ({ desktop, voice }) => {

@@ -3,6 +3,7 @@ import path from "node:path";
 import { waitForTimeout } from "@amble/core/utilities/promises";
 import { storeSampleConversations } from "../../../dev/phone/sample-conversations";
 import { type Desktop, test as desktopTest } from "../../e2e/desktop/fixtures";
+import { startSettingsPortal } from "./settings-portal";
 
 const OUTPUT_DIRECTORY = path.join(__dirname, "../../../screenshots/desktop");
 const WINDOW_SIZES = [
@@ -11,25 +12,31 @@ const WINDOW_SIZES = [
 ];
 const REDRAW_DURATION_MS = 600;
 
-export const test = desktopTest.extend<{ capture(name: string, menuButtonLabel?: string): Promise<void> }>({
-	/**
-	 * Saves the window at each size, in the appearance of the project's `colorScheme`. A menu does not follow a
-	 * resize, so it is opened at each size.
-	 */
-	async capture({ desktop, colorScheme }, use) {
+/** Each applies again at each size, because neither a menu nor a scroll position follows a resize. */
+interface CaptureOptions {
+	menuButtonLabel?: string;
+	/** Scrolls down by one page. */
+	isScrolled?: boolean;
+}
+
+export const test = desktopTest.extend<{ capture(name: string, options?: CaptureOptions): Promise<void> }>({
+	/** Saves the window at each size, on a system with the project's `colorScheme`. */
+	async capture({ desktop, virtualDesktop, colorScheme }, use) {
 		const appearance = colorScheme === "dark" ? "dark" : "light";
-		await desktop.withDatabase((database) => database.saveSettings({ appearance }));
+		const portal = await startSettingsPortal(virtualDesktop, appearance);
 		await mkdir(OUTPUT_DIRECTORY, { recursive: true });
-		await use(async (name, menuButtonLabel) => {
+		await use(async (name, { menuButtonLabel, isScrolled } = {}) => {
 			for (const [width, height] of WINDOW_SIZES) {
 				await desktop.resizeWindow(width, height);
 				await waitForTimeout(REDRAW_DURATION_MS);
-				if (menuButtonLabel)
-					await desktop.clickControl(menuButtonLabel).then(() => waitForTimeout(REDRAW_DURATION_MS));
+				if (isScrolled) await desktop.pressKeys("Page_Down");
+				if (menuButtonLabel) await desktop.clickControl(menuButtonLabel);
+				if (isScrolled || menuButtonLabel) await waitForTimeout(REDRAW_DURATION_MS);
 				await desktop.saveScreenshot(path.join(OUTPUT_DIRECTORY, `${name}-${width}-${appearance}.png`));
 				if (menuButtonLabel) await desktop.pressKeys("Escape");
 			}
 		});
+		portal.close();
 	},
 });
 

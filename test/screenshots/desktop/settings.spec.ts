@@ -1,3 +1,4 @@
+import { writeFile } from "node:fs/promises";
 import path from "node:path";
 import { STORAGE_KEY_SECRET_NAME } from "@amble/core/store/secret-names";
 import { chooseFile, confirmDialog, openSettings } from "../../e2e/desktop/support/steps";
@@ -26,4 +27,13 @@ test("recovery", async ({ desktop, capture }) => {
 	await desktop.withDatabase(({ secretStorage }) => secretStorage.deleteSecret(STORAGE_KEY_SECRET_NAME));
 	await desktop.launch();
 	await capture("recovery");
+});
+
+test("an unavailable keyring", async ({ desktop, capture }) => {
+	// This file records that the secrets are in the keyring, and the virtual desktop has none.
+	await writeFile(path.join(desktop.dataDirectory, "amble-keyring-id"), "keyring-id");
+	await desktop.launch();
+	await desktop.waitForLabel("Unlock your keyring");
+	await desktop.clickControl("Try again");
+	await capture("recovery-keyring");
 });

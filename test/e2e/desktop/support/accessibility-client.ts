@@ -1,4 +1,5 @@
 import { Message, type MessageBus, sessionBus, Variant } from "dbus-next";
+import type { VirtualDesktop } from "./virtual-desktop";
 
 /** A bus name and an object path. */
 type Reference = [string, string];
@@ -11,6 +12,8 @@ const ACCESSIBLE = "org.a11y.atspi.Accessible";
 const CONTROL_ROLES = [11, 32, 40, 43, 44, 51, 62, 79];
 /** Bit positions of AtspiStateType. */
 const STATE_BITS = { checked: 4, focused: 12 };
+
+export type AccessibilityClient = Awaited<ReturnType<typeof connectAccessibilityClient>>;
 
 export interface AccessibleElement {
 	reference: Reference;
@@ -34,8 +37,8 @@ async function callMethod(
 }
 
 /** Reads and operates windows through AT-SPI, as a screen reader does. */
-export async function connectAccessibilityClient(sessionBusAddress: string) {
-	const session = sessionBus({ busAddress: sessionBusAddress });
+export async function connectAccessibilityClient({ environment }: VirtualDesktop) {
+	const session = sessionBus({ busAddress: environment.DBUS_SESSION_BUS_ADDRESS });
 	for (const property of ["IsEnabled", "ScreenReaderEnabled"]) {
 		await callMethod(session, LAUNCHER, `${PROPERTIES}.Set`, "ssv", [
 			"org.a11y.Status",

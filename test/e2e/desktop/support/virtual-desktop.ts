@@ -2,7 +2,6 @@ import type { ChildProcess } from "node:child_process";
 import { copyFile, mkdtemp, rm, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
-import { connectAccessibilityClient } from "./accessibility-client";
 import { type Environment, readFirstLine, startProcess, stopProcess } from "./processes";
 
 const ACCESSIBILITY_SERVICE_PATH = "/usr/share/dbus-1/services/org.a11y.Bus.service";
@@ -26,7 +25,7 @@ async function writeBusConfiguration(directory: string) {
 }
 
 /** Starts a private X server, session bus and window manager, with a temporary home directory. */
-export async function startVirtualDesktop() {
+export async function startVirtualDesktop(xvfbFlags: string[] = []) {
 	const homeDirectory = await mkdtemp(path.join(tmpdir(), "amble-desktop-"));
 	const children: ChildProcess[] = [];
 	const environment: Environment = {
@@ -49,25 +48,17 @@ export async function startVirtualDesktop() {
 	}
 
 	try {
-		const displayNumber = await startService(
-			"Xvfb",
-			"-displayfd 1 -screen 0 1600x1000x24 -nolisten tcp -noreset".split(" "),
-		);
+		const displayNumber = await startService("Xvfb", [
+			..."-displayfd 1 -screen 0 1600x1000x24 -nolisten tcp -noreset".split(" "),
+			...xvfbFlags,
+		]);
 		environment.DISPLAY = `:${displayNumber}`;
 		environment.DBUS_SESSION_BUS_ADDRESS = await startService("dbus-daemon", [
 			`--config-file=${await writeBusConfiguration(homeDirectory)}`,
 			"--print-address",
 		]);
 		await startService("openbox", ["--sm-disable", "--startup", "echo ready"]);
-		const accessibility = await connectAccessibilityClient(environment.DBUS_SESSION_BUS_ADDRESS);
-		return {
-			environment,
-			accessibility,
-			async close() {
-				accessibility.disconnect();
-				await stopServices();
-			},
-		};
+		return { environment, close: stopServices };
 	} catch (error) {
 		await stopServices();
 		throw error;

@@ -1,5 +1,5 @@
 import { expect } from "@playwright/test";
-import type { AccessibleElement } from "./accessibility-client";
+import type { AccessibilityClient, AccessibleElement } from "./accessibility-client";
 import { runProgram } from "./processes";
 import type { VirtualDesktop } from "./virtual-desktop";
 
@@ -20,7 +20,7 @@ export async function retryUntilResolved<Result>(attempt: () => Promise<Result>)
 }
 
 /** Finds controls by their accessible labels. Where several have one label, it takes the last. */
-export function createWindowDriver({ environment, accessibility }: VirtualDesktop) {
+export function createWindowDriver({ environment }: VirtualDesktop, accessibility: AccessibilityClient) {
 	const runXdotool = (...parameters: (string | number)[]) =>
 		runProgram("xdotool", parameters.map(String), environment);
 	const findWindowId = (title = "Amble") =>
@@ -54,8 +54,20 @@ export function createWindowDriver({ environment, accessibility }: VirtualDeskto
 		await waitForFocus(label);
 	}
 
-	async function movePointer(x: number, y: number) {
-		await runXdotool("mousemove", "--window", await findWindowId(), Math.round(x), Math.round(y));
+	function readBounds(label: Label) {
+		return retryUntilResolved(async () => {
+			const element = (await accessibility.listElements()).findLast((candidate) =>
+				hasLabel(candidate, label),
+			);
+			if (!element) throw new Error(`No element has the label ${label}`);
+			return accessibility.readBounds(element);
+		});
+	}
+
+	async function hoverElement(label: Label) {
+		const [x, y, width, height] = await readBounds(label);
+		const center = [x + width / 2, y + height / 2].map(Math.round);
+		await runXdotool("mousemove", "--window", await findWindowId(), ...center);
 	}
 
 	return {
@@ -64,7 +76,8 @@ export function createWindowDriver({ environment, accessibility }: VirtualDeskto
 		typeText,
 		waitForFocus,
 		focusControl,
-		movePointer,
+		readBounds,
+		hoverElement,
 		waitForLabel: (label: Label) => expect.poll(listLabels, POLLING).toContainEqual(matchLabel(label)),
 		waitForNoLabel: (label: Label) => expect.poll(listLabels, POLLING).not.toContainEqual(matchLabel(label)),
 		clickControl: (label: Label) => withControl(label, accessibility.activateElement),
@@ -72,21 +85,15 @@ export function createWindowDriver({ environment, accessibility }: VirtualDeskto
 		isChecked: (label: Label) => withControl(label, (control) => accessibility.hasState(control, "checked")),
 		readClipboard: () =>
 			runProgram("xclip", ["-out", "-selection", "clipboard"], environment).catch(() => ""),
-		clickPointer: (button = 1) => runXdotool("click", button),
 		async fillField(label: Label, text: string) {
 			await focusControl(label);
 			await pressKeys("ctrl+a", "BackSpace");
 			await typeText(text);
 		},
-		async hoverElement(label: Label) {
-			const [x, y, width, height] = await retryUntilResolved(async () => {
-				const element = (await accessibility.listElements()).findLast((candidate) =>
-					hasLabel(candidate, label),
-				);
-				if (!element) throw new Error(`No element has the label ${label}`);
-				return accessibility.readBounds(element);
-			});
-			await movePointer(x + width / 2, y + height / 2);
+		/** Unlike `clickControl`, this uses the pointer. */
+		async clickElement(label: Label, button = 1) {
+			await hoverElement(label);
+			await runXdotool("click", button);
 		},
 		async activateWindow(title?: string) {
 			await runXdotool("windowactivate", "--sync", await findWindowId(title));
