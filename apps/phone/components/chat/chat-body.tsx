@@ -46,10 +46,7 @@ export function ChatBody({ conversationId, onSelectPrompt, ...listProps }: ChatB
 	return (
 		<>
 			{state.hasDamagedPage && (
-				<WarningStrip
-					icon={TriangleAlert}
-					message="Some messages here are damaged and can’t be shown. The rest are safe."
-				/>
+				<WarningStrip icon={TriangleAlert} message="Some messages here are damaged. The rest are safe." />
 			)}
 			{state.items.length === 0 ? (
 				<EmptyChat onSelectPrompt={onSelectPrompt} />

@@ -3,12 +3,11 @@ import { act, screen } from "@testing-library/react-native";
 import { Text } from "react-native";
 import { enterText, renderChat, sendMessage } from "../../../../test/phone/render-chat";
 import { CHAT_ID, createNumberedTexts } from "../../../../test/support/test-chat";
-
 import { createTestMessage } from "../../../../test/support/test-rows";
 
 afterEach(() => jest.restoreAllMocks());
 
-/** Leaves a reply streaming at `text`. `renderSpy` counts the native text elements that render from then on. */
+/** Streams `text`, which ends in "The end". `renderSpy` counts the native text elements that render afterwards. */
 async function startStreaming(text: string) {
 	const { client, device } = await renderChat(createNumberedTexts(6));
 	const { store } = client.database;
@@ -19,6 +18,7 @@ async function startStreaming(text: string) {
 	const setReplyText = (replyText) =>
 		act(async () => setDraft(store, { id, conversationId: CHAT_ID, text: replyText }, "streaming"));
 	await setReplyText(text);
+	await screen.findByText("The end");
 	return {
 		database: client.database,
 		appendToken: (token) => setReplyText(text + token),
@@ -37,7 +37,7 @@ it.each([
 
 	await appendToken(" grows");
 
-	expect(screen.getByText("The end grows")).toBeOnTheScreen();
+	expect(await screen.findByText("The end grows")).toBeOnTheScreen();
 	expect(renderSpy).toHaveBeenCalledTimes(expectedRenderCount);
 });
 

@@ -7,6 +7,7 @@ import { MatchHighlight } from "./match-highlight";
 import { ProviderDivider } from "./provider-divider";
 import { QuestionMessage } from "./question-message";
 import { ReplyMessage } from "./reply-message";
+import { useDraft } from "./use-draft";
 import type { DispatchMessageAction } from "./use-message-actions";
 
 interface MessageRowProps extends MessageListItem {
@@ -24,7 +25,7 @@ export const MessageRow = memo(function MessageRow({
 	dispatchAction,
 }: MessageRowProps): ReactElement | null {
 	const message = useStoreRow("messages", messageId);
-	const draft = useStoreRow("drafts", messageId);
+	const draft = useDraft(messageId);
 	if (!message) return null;
 
 	return (
