@@ -1,3 +1,5 @@
+const { availableParallelism } = require("node:os");
+
 const esmPackages = "tinybase|@noble|@scure|uuid|marked";
 const nativePackages =
 	"react-native|@react-native|expo|@expo|standard-navigation|@legendapp|github-slugger|lucide-react-native";
@@ -27,5 +29,9 @@ const nodeProject = {
 module.exports = {
 	// The first test of a cold run includes the transformation of React Native.
 	testTimeout: 120_000,
+	// The default leaves one core unused, and the tests spend a quarter of their time waiting on timers and sockets.
+	maxWorkers: Math.min(availableParallelism(), 8),
+	// A worker retains about 100 MB for each phone test file.
+	workerIdleMemoryLimit: "800MB",
 	projects: [nodeProject, createPhoneProject("ios"), createPhoneProject("android")],
 };
