@@ -17,7 +17,6 @@ const RECOGNITION_LABELS = {
 	language_missing: "Language missing",
 	language_unsupported: "Language unsupported",
 	recognition_unsupported: "No recognition",
-	audio_interrupted: "In a call",
 	microphone_unavailable: "Unavailable",
 	recognition_failed: "Recognition fails",
 };
