@@ -183,7 +183,7 @@ describe("a context overflow", () => {
 			const onProgress = jest.fn();
 
 			await client.chat.sendMessage(conversationId, "Go on", { onProgress });
-			await waitUntil(() => onProgress.mock.lastCall[0].status !== "streaming");
+			await waitUntil(() => onProgress.mock.calls.some(([{ status }]) => status !== "streaming"));
 			await client.close();
 
 			expect(onProgress).toHaveBeenLastCalledWith({ status: "done", text: "It fits." });
