@@ -91,8 +91,14 @@ describe("the Ollama adapter against a real server", () => {
 		expect(lastLine.prompt_eval_count).toBeGreaterThan(8_000);
 	});
 
+	it("answers a context that has more tokens than the initial window", async () => {
+		const { lastLine } = await requestReply("chat:latest", ["語".repeat(5_600)]);
+
+		expect(lastLine.prompt_eval_count).toBeGreaterThan(16_384);
+	});
+
 	it.each([
-		["an overlong context", "chat:latest", Array(5).fill("x".repeat(4_000)), "context_too_long"],
+		["an overlong context", "chat:latest", Array(5).fill("語".repeat(8_000)), "context_too_long"],
 		["an unknown model", "missing:latest", ["Hello"], "model_not_found"],
 		["an embedding model", "vectors:latest", ["Hello"], "model_not_found"],
 	])("reports %s", async (_description, model, texts, expectedCode) => {

@@ -1,11 +1,19 @@
 import { ChatError } from "@amble/core/chat/chat-error";
 import { alternateRoles } from "@amble/core/chat/context";
+import type { ReplyChunk } from "@amble/core/providers/chat-provider";
 import { Ollama } from "ollama/browser";
 import { z } from "zod";
-import { CONTEXT_WINDOW_TOKEN_COUNT, type RunnerClient, type RunnerEndpoint } from "./runner-client";
+import {
+	CONTEXT_WINDOW_TOKEN_COUNT,
+	type RunnerClient,
+	type RunnerEndpoint,
+	type RunnerRequest,
+} from "./runner-client";
 import { classifyRunnerFailure, createRunnerFetch } from "./runner-http";
 
 const KEEP_ALIVE_DURATION = "30m";
+/** Chinese or Japanese text has up to four times its estimated tokens, so a refused context doubles the window. */
+const MAX_WINDOW_TOKEN_COUNT = 4 * CONTEXT_WINDOW_TOKEN_COUNT;
 /** A reset connection, and a stream that ends before its last line. Any other error comes from the server. */
 const INTERRUPTION_PATTERN = /^TypeError|Did not receive done/;
 
@@ -31,6 +39,7 @@ function toChatError(error: unknown): ChatError {
 
 export function createOllamaClient(endpoint: RunnerEndpoint): RunnerClient {
 	const capabilitiesByDigest = new Map<string, string[]>();
+	const windowTokenCountsByModel = new Map<string, number>();
 	let modelSuffix = ":local";
 
 	/** One instance for each request, because the library's own abort works only after the response headers. */
@@ -47,6 +56,39 @@ export function createOllamaClient(endpoint: RunnerEndpoint): RunnerClient {
 		const capabilities = details.capabilities ?? ["completion"];
 		capabilitiesByDigest.set(model.digest, capabilities);
 		return capabilities;
+	}
+
+	function getWindowTokenCount(model: string): number {
+		return windowTokenCountsByModel.get(model) ?? CONTEXT_WINDOW_TOKEN_COUNT;
+	}
+
+	async function* streamReply(runnerRequest: RunnerRequest): AsyncGenerator<ReplyChunk> {
+		const { model, context, signal, maxTokenCount } = runnerRequest;
+		const windowTokenCount = getWindowTokenCount(model);
+		const messages = [{ role: "system", text: context.system }, ...alternateRoles(context.messages)];
+		const request = {
+			model: model + modelSuffix,
+			messages: messages.map(({ role, text }) => ({ role, content: text })),
+			stream: true,
+			// Reasoning is never shown, so it would only delay the answer. gpt-oss cannot turn it off.
+			think: model.includes("gpt-oss") ? "low" : false,
+			// By default, Ollama silently drops the oldest messages of an overlong context.
+			truncate: false,
+			keep_alive: KEEP_ALIVE_DURATION,
+			options: { num_ctx: windowTokenCount, num_predict: maxTokenCount },
+		} as const;
+		try {
+			for await (const { message } of await createApi(signal).chat(request)) {
+				if (message.thinking) yield { type: "reasoning", text: message.thinking };
+				if (message.content) yield { type: "text", text: message.content };
+			}
+		} catch (error) {
+			const chatError = toChatError(error);
+			if (chatError.code !== "context_too_long" || windowTokenCount >= MAX_WINDOW_TOKEN_COUNT)
+				throw chatError;
+			windowTokenCountsByModel.set(model, 2 * windowTokenCount);
+			yield* streamReply(runnerRequest);
+		}
 	}
 
 	return {
@@ -66,30 +108,9 @@ export function createOllamaClient(endpoint: RunnerEndpoint): RunnerClient {
 				model: model + modelSuffix,
 				messages: [],
 				keep_alive: KEEP_ALIVE_DURATION,
-				options: { num_ctx: CONTEXT_WINDOW_TOKEN_COUNT },
+				options: { num_ctx: getWindowTokenCount(model) },
 			});
 		},
-		async *streamReply({ model, context, signal, maxTokenCount }) {
-			const messages = [{ role: "system", text: context.system }, ...alternateRoles(context.messages)];
-			const request = {
-				model: model + modelSuffix,
-				messages: messages.map(({ role, text }) => ({ role, content: text })),
-				stream: true,
-				// Reasoning is never shown, so it would only delay the answer. gpt-oss cannot turn it off.
-				think: model.includes("gpt-oss") ? "low" : false,
-				// By default, Ollama silently drops the oldest messages of an overlong context.
-				truncate: false,
-				keep_alive: KEEP_ALIVE_DURATION,
-				options: { num_ctx: CONTEXT_WINDOW_TOKEN_COUNT, num_predict: maxTokenCount },
-			} as const;
-			try {
-				for await (const { message } of await createApi(signal).chat(request)) {
-					if (message.thinking) yield { type: "reasoning", text: message.thinking };
-					if (message.content) yield { type: "text", text: message.content };
-				}
-			} catch (error) {
-				throw toChatError(error);
-			}
-		},
+		streamReply,
 	};
 }

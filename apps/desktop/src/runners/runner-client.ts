@@ -1,6 +1,6 @@
 import type { ChatRequest, ReplyChunk } from "@amble/core/providers/chat-provider";
 
-/** Holds the largest context and a reply. It is constant, because a runner reloads the model when it changes. */
+/** Holds 12,000 tokens and a reply. Requests share it, because a runner reloads the model when it changes. */
 export const CONTEXT_WINDOW_TOKEN_COUNT = 16_384;
 
 export interface RunnerEndpoint {
