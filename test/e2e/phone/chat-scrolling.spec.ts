@@ -1,6 +1,6 @@
 import { expect, type Page } from "@playwright/test";
 import { CHAT_URL, createNumberedTexts, storeTestChat } from "../../support/test-chat";
-import { getButton, getMessageList, sendMessage } from "./page-actions";
+import { getButton, getMessageList, scrollChatUp, sendMessage } from "./page-actions";
 import { test } from "./strict-test";
 
 const LONG_REPLY = Array.from({ length: 70 }, (_, index) => `Paragraph ${index + 1}.`).join("\n\n");
@@ -10,17 +10,11 @@ test.beforeEach(async ({ page, launchApp }) => {
 		initialUrl: CHAT_URL,
 		prepareDatabase: (database) => storeTestChat(database, createNumberedTexts(300)),
 	});
-	await expect(findMessage(page, 300)).toBeInViewport();
+	await expect(getMessage(page, 300)).toBeInViewport();
 });
 
-function findMessage(page: Page, messageNumber: number) {
+function getMessage(page: Page, messageNumber: number) {
 	return getMessageList(page).getByText(`Message ${messageNumber}`, { exact: true });
-}
-
-async function scrollUp(page: Page, distance: number) {
-	await getMessageList(page).hover();
-	await page.mouse.wheel(0, -distance);
-	await getButton(page, "Jump to latest").waitFor();
 }
 
 async function requestLongReply(page: Page) {
@@ -37,24 +31,24 @@ test("the list follows a streaming reply", async ({ page }) => {
 
 test("the position holds after scrolling up during a stream", async ({ page }) => {
 	await requestLongReply(page);
-	await scrollUp(page, 300);
-	const expectedBox = await findMessage(page, 298).boundingBox();
+	await scrollChatUp(page, 300);
+	const expectedBox = await getMessage(page, 298).boundingBox();
 
 	await getButton(page, "Send").waitFor();
 
-	expect(await findMessage(page, 298).boundingBox()).toEqual(expectedBox);
+	expect(await getMessage(page, 298).boundingBox()).toEqual(expectedBox);
 });
 
 test("the jump button returns to the latest message", async ({ page }) => {
-	await scrollUp(page, 1_500);
+	await scrollChatUp(page, 1_500);
 
 	await getButton(page, "Jump to latest").click();
 
-	await expect(findMessage(page, 300)).toBeInViewport();
+	await expect(getMessage(page, 300)).toBeInViewport();
 });
 
 test("sending while scrolled up follows the new reply", async ({ page }) => {
-	await scrollUp(page, 1_500);
+	await scrollChatUp(page, 1_500);
 
 	await requestLongReply(page);
 
@@ -63,8 +57,8 @@ test("sending while scrolled up follows the new reply", async ({ page }) => {
 
 test("scrolling to the top loads earlier messages", async ({ page }) => {
 	await expect(async () => {
-		await scrollUp(page, 600);
-		expect(await findMessage(page, 230).count()).toBe(1);
+		await scrollChatUp(page, 600);
+		expect(await getMessage(page, 230).count()).toBe(1);
 	}).toPass({ intervals: [100] });
 });
 
@@ -74,5 +68,5 @@ test("a search result opens at its message", async ({ page }) => {
 
 	await getButton(page, /Message 120/).click();
 
-	await expect(findMessage(page, 120)).toBeInViewport();
+	await expect(getMessage(page, 120)).toBeInViewport();
 });

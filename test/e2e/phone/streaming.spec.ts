@@ -1,6 +1,6 @@
 import { enableProvider } from "@amble/core/providers/provider-settings";
 import { expect, type Page } from "@playwright/test";
-import { getButton, getMessageList, startConversation } from "./page-actions";
+import { getButton, getMessageList, scrollChatUp, startConversation } from "./page-actions";
 import { test } from "./strict-test";
 
 const LONG_REPLY = Array.from({ length: 1_000 }, (_, index) => `This is step ${index + 1} of the walk.`).join(
@@ -16,13 +16,6 @@ async function waitForMoreSteps(page: Page) {
 	const laterStep = getStep(page, stepCount + 5);
 	await laterStep.waitFor();
 	return laterStep;
-}
-
-async function scrollUp(page: Page) {
-	await getStep(page, 35).waitFor();
-	await page.mouse.move(195, 400);
-	await page.mouse.wheel(0, -300);
-	await getButton(page, "Jump to latest").waitFor();
 }
 
 test.beforeEach(async ({ page, launchApp }) => {
@@ -42,7 +35,8 @@ test("Stop keeps the partial reply across a reload", async ({ page }) => {
 });
 
 test("the list follows the reply again after a jump to the latest", async ({ page }) => {
-	await scrollUp(page);
+	await getStep(page, 35).waitFor();
+	await scrollChatUp(page, 300);
 
 	await getButton(page, "Jump to latest").click();
 
