@@ -1,4 +1,5 @@
-import { sendMessage } from "../../e2e/phone/page-actions";
+import { setProviderModel } from "@amble/core/providers/provider-settings";
+import { getButton, sendMessage } from "../../e2e/phone/page-actions";
 import {
 	CHAT_URL,
 	FIRST_PAGE_KEY,
@@ -7,10 +8,25 @@ import {
 	TWO_PAGE_MESSAGES,
 } from "../../support/test-chat";
 import { test } from "./fixtures";
+import { failStorageOperation, queueOnDeviceReply } from "./page-controls";
 
 const HOST_FIELDS = { providerId: "desktopHost", model: "qwen3:8b" };
 
 const CONVERSATIONS: Record<string, { title: string; messages: TestChatMessage[] }> = {
+	desktop: {
+		title: "Weekend in Lisbon",
+		messages: [
+			"Two days in Lisbon, mostly on foot. Where do I start?",
+			"Start in **Alfama** before the crowds, and walk downhill from there.",
+			"Plan Saturday for me",
+			[
+				"## Saturday",
+				"1. **8:30** Coffee at Santa Luzia\n2. **10:00** The castle walls\n3. **13:00** Lunch in Mouraria",
+				"| Walk | Distance | Time |\n| - | -: | -: |\n| Alfama loop | 2.4 km | 45 min |\n| Riverside | 4.6 km | 60 min |",
+				"Wear shoes with grip: the cobbles are slippery.",
+			].join("\n\n"),
+		].map((text) => ({ ...HOST_FIELDS, text })),
+	},
 	markdown: {
 		title: "Packing for the coast path",
 		messages: [
@@ -64,7 +80,10 @@ for (const [name, { title, messages }] of Object.entries(CONVERSATIONS)) {
 		await launchApp({
 			desktop,
 			initialUrl: CHAT_URL,
-			prepareDatabase: (database) => storeTestChat(database, messages, title),
+			async prepareDatabase(database) {
+				await storeTestChat(database, messages, title);
+				await setProviderModel(database, "desktopHost", HOST_FIELDS.model);
+			},
 		});
 		await page.getByRole("button", { name: "Edit", exact: true }).waitFor();
 		await page.getByLabel("Amble is thinking").waitFor({ state: "hidden" });
@@ -98,7 +117,7 @@ test("chat: new, over the limit and at the limit", async ({ page, launchApp, sav
 	await sendMessage(page, "A long walk helps. ".repeat(425));
 	await saveScreenshot("chat-over-limit");
 
-	await page.evaluate(() => window.fakeDevice.onDeviceModel.queueReply({ text: "", outcome: "stall" }));
+	await queueOnDeviceReply(page, { text: "", outcome: "stall" });
 	await sendMessage(page, "A long walk helps. ".repeat(421));
 	await saveScreenshot("chat-thinking");
 });
@@ -114,10 +133,7 @@ test("chat: streaming, menus and editing", async ({ page, launchApp, saveScreens
 		initialUrl: CHAT_URL,
 		prepareDatabase: (database) => storeTestChat(database, messages, "Weekend in Lisbon"),
 	});
-	await page.evaluate((reply) => window.fakeDevice.onDeviceModel.queueReply(reply), {
-		text,
-		outcome: "stall",
-	});
+	await queueOnDeviceReply(page, { text, outcome: "stall" });
 	await sendMessage(page, "Plan Saturday for me");
 	await page.getByText("river west").waitFor();
 	await saveScreenshot("chat-streaming");
@@ -143,4 +159,11 @@ test("chat: offline with a damaged page", async ({ launchApp, saveScreenshot }) 
 		},
 	});
 	await saveScreenshot("chat-offline-damaged");
+});
+
+test("chat: a failed read", async ({ page, launchApp, saveScreenshot }) => {
+	await launchApp({ prepareDatabase: (database) => storeTestChat(database, ["Hello"], "Weekend in Lisbon") });
+	await failStorageOperation(page, "get");
+	await getButton(page, /Weekend in Lisbon/).click();
+	await saveScreenshot("chat-load-failed");
 });

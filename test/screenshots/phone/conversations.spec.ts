@@ -2,6 +2,7 @@ import { storeSampleConversations } from "../../../dev/phone/sample-conversation
 import { storeTestChat } from "../../support/test-chat";
 import { storeTestConversation } from "../../support/test-rows";
 import { expect, test } from "./fixtures";
+import { updateDeviceState } from "./page-controls";
 
 test("first launch and the empty list", async ({ page, launchApp, saveScreenshot }) => {
 	await launchApp({ isFirstLaunch: true });
@@ -27,9 +28,11 @@ test("the list and its actions", async ({ page, launchApp, saveScreenshot, deskt
 	await page.getByRole("button", { name: "Cancel" }).click();
 	await expect(page.getByLabel("Title")).toBeHidden();
 
-	await row.hover();
+	// The drag starts in the gutter beside the card, where a slow start cannot become a long press.
+	const { x, y, width, height } = await row.boundingBox();
+	await page.mouse.move(x + width + 8, y + height / 2);
 	await page.mouse.down();
-	await page.mouse.move(20, (await row.boundingBox()).y + 43, { steps: 5 });
+	await page.mouse.move(x + 60, y + height / 2, { steps: 5 });
 	await page.mouse.up();
 	await saveScreenshot("conversations-swipe");
 
@@ -51,12 +54,8 @@ test("search", async ({ page, launchApp, saveScreenshot }) => {
 	await saveScreenshot("conversations-search-empty");
 });
 
-test("sync while another provider answers and while offline", async ({
-	page,
-	launchApp,
-	saveScreenshot,
-	desktop,
-}) => {
+test("sync while offline, unreachable and paused", async ({ page, launchApp, saveScreenshot, desktop }) => {
+	await page.routeWebSocket(/socket\.io/, (socket) => socket.close());
 	await launchApp({
 		desktop,
 		deviceState: { isAirplaneModeOn: true },
@@ -81,6 +80,10 @@ test("sync while another provider answers and while offline", async ({
 	await saveScreenshot("conversations-scripts");
 
 	await page.getByRole("button", { name: /^Can’t reach/ }).click();
+	await saveScreenshot("conversations-offline");
+
+	await updateDeviceState(page, { isAirplaneModeOn: false });
+	await page.getByText("Your desktop isn’t answering").waitFor();
 	await saveScreenshot("conversations-unreachable");
 
 	await page.getByRole("button", { name: "New", exact: true }).click();

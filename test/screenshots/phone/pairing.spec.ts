@@ -1,10 +1,12 @@
+import { getButton } from "../../e2e/phone/page-actions";
 import { test } from "./fixtures";
+import { stallWritesAfter, updateDeviceState } from "./page-controls";
 
 test("pairing", async ({ page, launchApp, saveScreenshot, desktop }) => {
 	await launchApp({ initialUrl: "/pairing" });
 	await saveScreenshot("pairing-scan");
 
-	await page.evaluate(() => window.fakeDevice.updateState({ cameraPermission: "denied" }));
+	await updateDeviceState(page, { cameraPermission: "denied" });
 	await saveScreenshot("pairing-camera-denied");
 
 	await page.getByRole("radio", { name: "Enter manually" }).click();
@@ -22,6 +24,12 @@ test("pairing", async ({ page, launchApp, saveScreenshot, desktop }) => {
 	await page.getByRole("button", { name: "It matches" }).click();
 	await page.getByText("That code isn’t right").waitFor();
 	await saveScreenshot("pairing-wrong-code");
+
+	await updateDeviceState(page, { cameraPermission: "granted" });
+	await stallWritesAfter(page, 0);
+	await page.getByRole("radio", { name: "Scan code" }).click();
+	await getButton(page, /^Scan the demo desktop/).click();
+	await saveScreenshot("pairing-busy");
 });
 
 test("desktop host", async ({ page, launchApp, saveScreenshot, desktop }) => {
@@ -29,7 +37,7 @@ test("desktop host", async ({ page, launchApp, saveScreenshot, desktop }) => {
 	await page.getByText("Connected").waitFor();
 	await saveScreenshot("desktop-host-connected");
 
-	await page.evaluate(() => window.fakeDevice.updateState({ isAirplaneModeOn: true }));
+	await updateDeviceState(page, { isAirplaneModeOn: true });
 	await saveScreenshot("desktop-host-unreachable");
 
 	await page.getByRole("button", { name: "Add an address" }).click();

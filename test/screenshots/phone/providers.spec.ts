@@ -2,13 +2,16 @@ import { saveApiKey, testAndSaveApiKey } from "@amble/core/providers/cloud/api-k
 import { setProviderModel } from "@amble/core/providers/provider-settings";
 import { SAMPLE_CONVERSATIONS, storeSampleConversations } from "../../../dev/phone/sample-conversations";
 import { ACCEPTED_KEY, getRefusalKey } from "../../../dev/test-keys";
+import { getButton } from "../../e2e/phone/page-actions";
 import { createFakeCloudVendors } from "../../fakes/cloud-vendors";
 import { test } from "./fixtures";
+import { stallWritesAfter, updateDeviceState } from "./page-controls";
 
 const CHAT_URL = `/chat/${SAMPLE_CONVERSATIONS.lisbon.id}`;
 
 async function storeConversationsAndKey(database) {
 	await storeSampleConversations(database);
+	await setProviderModel(database, "desktopHost", "qwen3:8b");
 	await testAndSaveApiKey(
 		database,
 		"anthropic",
@@ -17,36 +20,28 @@ async function storeConversationsAndKey(database) {
 	);
 }
 
-function clickButton(page, name) {
-	return page.getByRole("button", { name, exact: true }).click();
-}
-
-function updateDevice(page, changes) {
-	return page.evaluate((deviceState) => window.fakeDevice.updateState(deviceState), changes);
-}
-
 test("picker and list with every kind of provider", async ({ page, launchApp, saveScreenshot, desktop }) => {
 	await launchApp({ initialUrl: CHAT_URL, prepareDatabase: storeConversationsAndKey, desktop });
-	await clickButton(page, /^Provider: Desktop ·/);
+	await getButton(page, /^Provider: Desktop ·/).click();
 	await saveScreenshot("picker");
 
 	await page.getByRole("radio", { name: /^Anthropic/ }).click();
 	await page.getByLabel("Message", { exact: true }).fill("And if it rains?");
-	await clickButton(page, "Send");
+	await getButton(page, "Send").click();
 	await saveScreenshot("picker-consent");
 
-	await clickButton(page, "Cancel");
-	await clickButton(page, /^Provider:/);
-	await clickButton(page, "Models and keys");
+	await getButton(page, "Cancel").click();
+	await getButton(page, /^Provider:/).click();
+	await getButton(page, "Models and keys").click();
 	await saveScreenshot("providers");
 });
 
 test("picker and list with no provider", async ({ page, launchApp, saveScreenshot }) => {
 	await launchApp({ initialUrl: CHAT_URL, deviceState: { onDeviceAvailability: "disabled" } });
-	await clickButton(page, /^Provider:/);
+	await getButton(page, /^Provider:/).click();
 	await saveScreenshot("picker-no-provider");
 
-	await clickButton(page, /^Add a cloud key/);
+	await getButton(page, /^Add a cloud key/).click();
 	await saveScreenshot("providers-empty");
 });
 
@@ -58,10 +53,10 @@ test("picker while offline", async ({ page, launchApp, saveScreenshot }) => {
 	});
 	await saveScreenshot("picker-offline-notice");
 
-	await clickButton(page, "Switch provider");
+	await getButton(page, "Switch provider").click();
 	await saveScreenshot("picker-offline");
 
-	await updateDevice(page, { onDeviceAvailability: "unsupported" });
+	await updateDeviceState(page, { onDeviceAvailability: "unsupported" });
 	await saveScreenshot("picker-offline-unsupported");
 
 	await page.keyboard.press("Escape");
@@ -77,21 +72,21 @@ test("on-device model in each state", async ({ page, launchApp, saveScreenshot }
 		"downloading",
 		"downloadable",
 	]) {
-		await updateDevice(page, { onDeviceAvailability });
+		await updateDeviceState(page, { onDeviceAvailability });
 		await saveScreenshot(`on-device-${onDeviceAvailability}`);
 	}
 
 	await page.evaluate(() => {
 		window.fakeDevice.onDeviceModel.downloadModel = () => Promise.reject(new Error("NOT_ENOUGH_DISK_SPACE"));
 	});
-	await clickButton(page, "Download model");
+	await getButton(page, "Download model").click();
 	await saveScreenshot("on-device-download-failed");
 });
 
 test("a vendor's key", async ({ page, launchApp, saveScreenshot }) => {
 	async function submitKey(apiKey) {
 		await page.getByLabel("API key").fill(apiKey);
-		await clickButton(page, "Test and save");
+		await getButton(page, "Test and save").click();
 	}
 
 	await launchApp({ initialUrl: "/providers/gemini" });
@@ -103,12 +98,18 @@ test("a vendor's key", async ({ page, launchApp, saveScreenshot }) => {
 	await submitKey(ACCEPTED_KEY);
 	await saveScreenshot("vendor-key-tested");
 
-	await clickButton(page, "Replace key");
+	await getButton(page, "Replace key").click();
 	await submitKey(getRefusalKey("no_credit"));
 	await saveScreenshot("vendor-no-credit");
 
-	await clickButton(page, "Remove key");
+	await getButton(page, "Remove key").click();
 	await saveScreenshot("vendor-remove-key");
+
+	await getButton(page, "Cancel").click();
+	await stallWritesAfter(page, 0);
+	await getButton(page, "Replace key").click();
+	await submitKey(ACCEPTED_KEY);
+	await saveScreenshot("vendor-busy");
 });
 
 test("a vendor's models", async ({ page, launchApp, saveScreenshot }) => {
@@ -124,11 +125,11 @@ test("a vendor's models", async ({ page, launchApp, saveScreenshot }) => {
 			);
 		},
 	});
-	await clickButton(page, /^Model/);
+	await getButton(page, /^Model/).click();
 	await saveScreenshot("models-failed");
 
-	await updateDevice(page, { isAirplaneModeOn: false });
-	await clickButton(page, "Try again");
+	await updateDeviceState(page, { isAirplaneModeOn: false });
+	await getButton(page, "Try again").click();
 	await saveScreenshot("models");
 
 	await page.getByLabel("Search models").fill("mini");

@@ -3,6 +3,7 @@ import type { Database } from "@amble/core/store/database";
 import type { Page } from "@playwright/test";
 import { SAMPLE_CONVERSATIONS, storeSampleConversations } from "../../../dev/phone/sample-conversations";
 import { expect, test } from "./fixtures";
+import { queueOnDeviceReply, updateDeviceState } from "./page-controls";
 
 const WALK_URL = `/walk/${SAMPLE_CONVERSATIONS.lisbon.id}`;
 const QUESTION = "What should I see on Sunday if it rains?";
@@ -17,10 +18,6 @@ function sayPhrase(page: Page, phrase: string) {
 	return page.evaluate((text) => window.fakeDevice.voice.controls.sayPhrase(text), phrase);
 }
 
-function queueReply(page: Page, reply: { text: string; outcome?: string }) {
-	return page.evaluate((queuedReply) => window.fakeDevice.onDeviceModel.queueReply(queuedReply), reply);
-}
-
 function waitForStatus(page: Page, label: string) {
 	return expect(page.getByText(label, { exact: true })).toBeVisible();
 }
@@ -30,13 +27,13 @@ test("walk loop", async ({ page, launchApp, saveScreenshot }) => {
 	await waitForStatus(page, "Listening");
 	await saveScreenshot("walk-1-ready");
 
-	await queueReply(page, { text: "", outcome: "stall" });
+	await queueOnDeviceReply(page, { text: "", outcome: "stall" });
 	await sayPhrase(page, "What should I see on Sunday");
 	await saveScreenshot("walk-2-listening");
 	await waitForStatus(page, "Thinking");
 	await saveScreenshot("walk-3-thinking");
 
-	await queueReply(page, { text: `${REPLY} It`, outcome: "stall" });
+	await queueOnDeviceReply(page, { text: `${REPLY} It`, outcome: "stall" });
 	await sayPhrase(page, "if it rains?");
 	await waitForStatus(page, "Speaking");
 	await saveScreenshot("walk-4-speaking");
@@ -46,7 +43,7 @@ test("walk loop", async ({ page, launchApp, saveScreenshot }) => {
 	await saveScreenshot("walk-5-paused");
 
 	await page.getByRole("button", { name: "Resume" }).click();
-	await queueReply(page, { text: "", outcome: "on_device_background" });
+	await queueOnDeviceReply(page, { text: "", outcome: "on_device_background" });
 	await sayPhrase(page, `${QUESTION} `.repeat(12));
 	await saveScreenshot("walk-6-long-transcript");
 	await expect(page.getByRole("button", { name: "Retry" })).toBeVisible();
@@ -72,14 +69,12 @@ test("walk set-up problems", async ({ page, launchApp, saveScreenshot }) => {
 		["language_unsupported", "That language isn’t available"],
 		["recognition_unsupported", "Talking isn’t available on this phone"],
 	]) {
-		await page.evaluate((state) => window.fakeDevice.updateState(state), { recognitionAvailability });
+		await updateDeviceState(page, { recognitionAvailability });
 		await expect(page.getByText(title)).toBeVisible();
 		await saveScreenshot(`walk-problem-${recognitionAvailability}`);
 	}
 
-	await page.evaluate(() =>
-		window.fakeDevice.updateState({ recognitionAvailability: "available", hasVoices: false }),
-	);
+	await updateDeviceState(page, { recognitionAvailability: "available", hasVoices: false });
 	await waitForStatus(page, "Listening");
 	await sayPhrase(page, QUESTION);
 	await expect(page.getByText("No voice is installed")).toBeVisible();
@@ -114,7 +109,7 @@ test("dictation", async ({ page, launchApp, saveScreenshot }) => {
 	);
 	await saveScreenshot("voice-dictation");
 
-	await page.evaluate(() => window.fakeDevice.updateState({ recognitionAvailability: "permission_denied" }));
+	await updateDeviceState(page, { recognitionAvailability: "permission_denied" });
 	await expect(page.getByText("Amble can’t hear you")).toBeVisible();
 	await saveScreenshot("voice-dictation-denied");
 });

@@ -5,9 +5,9 @@ import MapIcon from "lucide-react-native/icons/map";
 import PencilLine from "lucide-react-native/icons/pencil-line";
 import type { ReactElement } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
+import { useHasLargeText } from "../../hooks/use-has-large-text";
 import { createThemedStyles } from "../../theme/themed-styles";
 import { RADIUS, SHORT_WINDOW_HEIGHT, SPACING } from "../../theme/tokens";
-import { COMPACT_MAX_FONT_SCALE } from "../../theme/typography";
 import { Avatar } from "../avatar/avatar";
 import { Icon } from "../ui/icon";
 import { Pressable } from "../ui/pressable";
@@ -22,7 +22,8 @@ const SUGGESTION_ICONS = {
 
 export function EmptyChat({ onSelectPrompt }: { onSelectPrompt: (prompt: string) => void }): ReactElement {
 	const styles = useStyles();
-	const { height, fontScale } = useWindowDimensions();
+	const { height } = useWindowDimensions();
+	const hasLargeText = useHasLargeText();
 
 	return (
 		<ScrollView
@@ -41,7 +42,7 @@ export function EmptyChat({ onSelectPrompt }: { onSelectPrompt: (prompt: string)
 					<Pressable
 						key={title}
 						aria-label={`${title}, ${detail}`}
-						style={[styles.card, fontScale > COMPACT_MAX_FONT_SCALE && styles.fullWidthCard]}
+						style={[styles.card, hasLargeText && styles.fullWidthCard]}
 						onPress={() => onSelectPrompt(prompt)}
 					>
 						<Icon icon={SUGGESTION_ICONS[icon]} size={18} color="accent" />

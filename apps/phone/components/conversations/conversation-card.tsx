@@ -1,6 +1,7 @@
 import { getProviderKind, getProviderName } from "@amble/core/providers/provider-ids";
 import type { ReactElement, ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
+import { useHasLargeText } from "../../hooks/use-has-large-text";
 import { createThemedStyles } from "../../theme/themed-styles";
 import { GUTTER, RADIUS, SPACING } from "../../theme/tokens";
 import { COMPACT_MAX_FONT_SCALE } from "../../theme/typography";
@@ -27,7 +28,16 @@ export function ConversationCard({
 	...pressableProps
 }: ConversationCardProps): ReactElement {
 	const styles = useStyles();
-	const extraLineCount = useWindowDimensions().fontScale > COMPACT_MAX_FONT_SCALE ? 1 : 0;
+	const hasLargeText = useHasLargeText();
+	const extraLineCount = hasLargeText ? 1 : 0;
+	const timeLabel = (
+		<Text variant="caption" color="mutedText" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+			{time}
+		</Text>
+	);
+	const providerBadge = providerId !== "" && (
+		<Badge label={getProviderName(providerId)} icon={PROVIDER_KIND_ICONS[getProviderKind(providerId)]} />
+	);
 
 	return (
 		<Pressable pressedScale={0.98} style={styles.card} {...pressableProps}>
@@ -35,9 +45,7 @@ export function ConversationCard({
 				<Text weight="medium" numberOfLines={1 + extraLineCount} style={styles.mainText}>
 					{title}
 				</Text>
-				<Text variant="caption" color="mutedText" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
-					{time}
-				</Text>
+				{!hasLargeText && timeLabel}
 			</View>
 			<View style={[styles.line, styles.snippetLine]}>
 				<Text
@@ -48,13 +56,14 @@ export function ConversationCard({
 				>
 					{snippet}
 				</Text>
-				{providerId !== "" && (
-					<Badge
-						label={getProviderName(providerId)}
-						icon={PROVIDER_KIND_ICONS[getProviderKind(providerId)]}
-					/>
-				)}
+				{!hasLargeText && providerBadge}
 			</View>
+			{hasLargeText && (
+				<View style={[styles.line, styles.detailLine]}>
+					{timeLabel}
+					{providerBadge}
+				</View>
+			)}
 		</Pressable>
 	);
 }
@@ -70,6 +79,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
 		backgroundColor: colors.card,
 	},
 	line: { flexDirection: "row", alignItems: "center", gap: SPACING.md, minHeight: 24 },
+	detailLine: { flexWrap: "wrap", justifyContent: "space-between" },
 	snippetLine: { alignItems: "flex-start" },
 	// Centres the first line on the badge.
 	snippet: { marginTop: 2 },

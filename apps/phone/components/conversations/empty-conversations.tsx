@@ -4,6 +4,7 @@ import Plus from "lucide-react-native/icons/plus";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useClient } from "../../hooks/use-client";
+import { useHasLargeText } from "../../hooks/use-has-large-text";
 import { useHostPairing } from "../../hooks/use-store";
 import { SPACING } from "../../theme/tokens";
 import { Avatar } from "../avatar/avatar";
@@ -15,12 +16,13 @@ import { SyncStatusLine } from "./sync-status-line";
 
 export function EmptyConversations(): ReactElement {
 	const { database } = useClient();
+	const avatarSize = useHasLargeText() ? 80 : 150;
 	const isPaired = useHostPairing() !== undefined;
 	const paddingBottom = useBottomPadding() + SPACING.xxl;
 
 	return (
 		<StatusMessage
-			illustration={<Avatar size={150} pose="idle" />}
+			illustration={<Avatar size={avatarSize} pose="idle" />}
 			title="No conversations yet"
 			detail="Type a message, or put your earbuds in and talk."
 		>

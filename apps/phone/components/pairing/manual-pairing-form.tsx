@@ -1,6 +1,7 @@
 import { formatFingerprint } from "@amble/core/connection/pairing-payload";
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { useHasLargeText } from "../../hooks/use-has-large-text";
 import { createThemedStyles } from "../../theme/themed-styles";
 import { RADIUS, SPACING } from "../../theme/tokens";
 import { Dialog } from "../ui/dialog";
@@ -14,18 +15,19 @@ import type { ManualPairing } from "./use-manual-pairing";
 
 export function ManualPairingForm({ pairing }: { pairing: ManualPairing }): ReactElement {
 	const styles = useStyles();
+	const hasLargeText = useHasLargeText();
 	const { values, errors, payload, setValue } = pairing;
 
 	return (
 		<>
 			<PairingInstructions nextStep="The address and code are shown there." />
 			<View style={styles.endpoint}>
-				<View style={styles.fieldRow}>
+				<View style={hasLargeText ? styles.fieldColumn : styles.fieldRow}>
 					<TextField
 						label="Address"
 						value={values.address}
 						isInvalid={errors.address !== undefined}
-						containerStyle={styles.address}
+						containerStyle={!hasLargeText && styles.address}
 						onChangeText={(text) => setValue("address", text)}
 						{...ADDRESS_INPUT_PROPS}
 					/>
@@ -34,7 +36,7 @@ export function ManualPairingForm({ pairing }: { pairing: ManualPairing }): Reac
 						value={values.port}
 						isInvalid={errors.port !== undefined}
 						inputMode="numeric"
-						containerStyle={styles.port}
+						containerStyle={!hasLargeText && styles.port}
 						onChangeText={(text) => setValue("port", text)}
 					/>
 				</View>
@@ -63,6 +65,7 @@ export function ManualPairingForm({ pairing }: { pairing: ManualPairing }): Reac
 const useStyles = createThemedStyles(({ colors }) => ({
 	endpoint: { gap: 6 },
 	fieldRow: { flexDirection: "row", gap: SPACING.md },
+	fieldColumn: { gap: SPACING.md },
 	address: { flex: 7 },
 	port: { flex: 3 },
 	fingerprintCard: { paddingVertical: SPACING.lg, borderRadius: RADIUS.bubble, backgroundColor: colors.fill },

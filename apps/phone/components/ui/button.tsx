@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
 		paddingVertical: SPACING.sm,
 		borderRadius: RADIUS.pill,
 	},
-	small: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 18 },
+	small: { minWidth: 80, minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 18 },
 	medium: { minHeight: CONTROL_HEIGHT, paddingHorizontal: SPACING.xl },
 	large: { minHeight: 54, paddingHorizontal: SPACING.xl },
 	label: { flexShrink: 1 },

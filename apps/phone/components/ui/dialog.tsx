@@ -106,7 +106,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
 		maxWidth: 350,
 		borderRadius: RADIUS.sheet,
 		borderWidth: 1,
-		borderColor: colors.hairline,
+		borderColor: colors.fill,
 		backgroundColor: colors.sheet,
 		boxShadow: SHADOWS.floating,
 	},

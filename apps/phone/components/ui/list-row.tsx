@@ -3,6 +3,7 @@ import Check from "lucide-react-native/icons/check";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactElement, ReactNode } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import { useHasLargeText } from "../../hooks/use-has-large-text";
 import { TONE_COLOR_NAMES, type Tone } from "../../theme/colors";
 import { SPACING } from "../../theme/tokens";
 import { Badge } from "./badge";
@@ -49,15 +50,16 @@ export function ListRow({
 	disabled,
 	onPress,
 }: ListRowProps): ReactElement {
+	const hasLargeText = useHasLargeText();
 	const titleColor = isDestructive ? "error" : "text";
 	const tileContent = icon ? <Icon icon={icon} color={titleColor} /> : tile;
 	const role = ROLES_BY_ACCESSORY[accessory];
 
 	const content = (
 		<>
-			{tileContent ? <Tile style={tileStyle}>{tileContent}</Tile> : null}
+			{tileContent && !hasLargeText ? <Tile style={tileStyle}>{tileContent}</Tile> : null}
 			<View style={styles.body}>
-				<View style={styles.labels}>
+				<View style={[styles.labels, hasLargeText && styles.fullWidthLabels]}>
 					<Text weight="medium" color={titleColor}>
 						{title}
 					</Text>
@@ -116,6 +118,7 @@ const styles = StyleSheet.create({
 	// The badge wraps below the labels when they would otherwise be narrower than their flexBasis.
 	body: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACING.xs },
 	labels: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+	fullWidthLabels: { flexBasis: "100%" },
 	statusLine: { flexDirection: "row", gap: 6 },
 	subtitle: { flexShrink: 1 },
 });
