@@ -10,10 +10,13 @@ import type { createTestStorageServices } from "../../support/test-database";
 
 export type TestStorage = ReturnType<typeof createTestStorageServices>;
 
+/** The global of the library's UMD build, in the page. */
+declare const idbKeyval: typeof import("idb-keyval");
+
 function writeEntries(page: Page, databaseName: string, entries: Map<string, string>) {
 	return page.evaluate(
-		([name, storeName, values]) => idbKeyval.setMany(values, idbKeyval.createStore(name, storeName)),
-		[databaseName, OBJECT_STORE_NAME, [...entries]],
+		({ name, storeName, values }) => idbKeyval.setMany(values, idbKeyval.createStore(name, storeName)),
+		{ name: databaseName, storeName: OBJECT_STORE_NAME, values: [...entries] },
 	);
 }
 
@@ -28,8 +31,8 @@ export async function seedBrowser(page: Page, storage: TestStorage, deviceState:
 	await page.addScriptTag({ path: require.resolve("idb-keyval/umd") });
 	await writeEntries(page, ITEM_DATABASE_NAME, storage.keyValueStorage.items);
 	await writeEntries(page, SECRET_DATABASE_NAME, storage.secretStorage.secrets);
-	await page.evaluate(
-		([key, value]) => localStorage.setItem(key, value),
-		[DEVICE_STATE_KEY, JSON.stringify(deviceState)],
-	);
+	await page.evaluate(({ key, value }) => localStorage.setItem(key, value), {
+		key: DEVICE_STATE_KEY,
+		value: JSON.stringify(deviceState),
+	});
 }
