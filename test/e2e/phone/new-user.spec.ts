@@ -15,6 +15,24 @@ test("a fresh install pairs with the dev desktop and receives a reply", async ({
 	await expect(getMessageList(page)).toContainText("What’s on your mind today?");
 });
 
+test("a fresh install pairs manually with the code that the stand-in scanner shows", async ({
+	page,
+	desktop,
+}) => {
+	await page.goto("/");
+	await getButton(page, /^Pair your desktop/).click();
+	const [, code] = /Code (\d{6})/.exec(await page.getByText(/Code \d{6}/).innerText());
+
+	await page.getByRole("radio", { name: "Enter manually" }).click();
+	await page.getByRole("textbox", { name: "Address" }).fill("127.0.0.1");
+	await page.getByRole("textbox", { name: "Port" }).fill(String(desktop.port));
+	await page.getByLabel("6-digit code").fill(code);
+	await getButton(page, "Pair").click();
+	await getButton(page, "It matches").click();
+
+	await expect(getButton(page, /Connected/)).toBeVisible();
+});
+
 test("a conversation continues after a reload", async ({ page, launchApp, desktop }) => {
 	await launchApp({ desktop });
 	await startConversation(page, "My locker is 4471");
@@ -29,9 +47,10 @@ test("a conversation continues after a reload", async ({ page, launchApp, deskto
 test("a swipe reveals the button that deletes a conversation", async ({ page, launchApp }) => {
 	await launchApp({ prepareDatabase: storeSampleConversations });
 	const row = getButton(page, /^Weekend in Lisbon/);
-	const { y } = await row.boundingBox();
+	const { x, y, width } = await row.boundingBox();
 
-	await page.mouse.move(340, y + 40);
+	// The drag starts beside the card, where a slow start cannot become a long press.
+	await page.mouse.move(x + width + 8, y + 40);
 	await page.mouse.down();
 	await page.mouse.move(140, y + 40, { steps: 5 });
 	await page.mouse.up();
