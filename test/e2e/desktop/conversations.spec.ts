@@ -19,6 +19,19 @@ test("each conversation keeps its unsent text across a restart", async ({ deskto
 	await expect.poll(() => desktop.readField("Message")).toBe("Help me plan a day. I want to ");
 });
 
+test("an unfinished edit is still there after a visit to another conversation", async ({ desktop }) => {
+	await launchWithConversation(desktop, ["Lisbon", "Hi."]);
+	await desktop.clickControl("Edit message");
+	await desktop.fillField("Message", "Porto");
+
+	await desktop.pressKeys("ctrl+n");
+	await desktop.waitForLabel("What’s on your mind?");
+	await desktop.clickControl("Lisbon");
+
+	await desktop.waitForLabel("Editing your message");
+	expect(await desktop.readField("Message")).toBe("Porto");
+});
+
 test("F2 renames a conversation", async ({ desktop }) => {
 	await launchWithConversation(desktop, ["Lisbon", "Hi."]);
 

@@ -23,7 +23,7 @@ test("a port in use says what to do", async ({ desktop, runner }) => {
 	await desktop.waitForLabel("Quit the program that uses it, or choose another port.");
 });
 
-test("a saved token reaches LM Studio and is shown masked", async ({ desktop, runner }) => {
+test("a saved token reaches LM Studio", async ({ desktop, runner }) => {
 	runner.configure({ token: "lm-studio-token-k3Fz" });
 	await desktop.launch();
 	await desktop.clickControl("Host");
@@ -33,6 +33,14 @@ test("a saved token reaches LM Studio and is shown masked", async ({ desktop, ru
 	await desktop.fillField("Access token", "lm-studio-token-k3Fz\n");
 
 	await desktop.waitForLabel("Running");
+});
+
+test("a saved token is shown masked", async ({ desktop }) => {
+	await desktop.launch();
+	await desktop.clickControl("Host");
+
+	await desktop.fillField("Access token", "ollama-token-k3Fz\n");
+
 	await desktop.waitForLabel("Remove token ••••••••k3Fz");
 });
 

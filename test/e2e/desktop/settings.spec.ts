@@ -65,7 +65,7 @@ test("an export restores the conversations after Delete all data", async ({ desk
 	await desktop.waitForLabel("Lisbon");
 });
 
-test("a missing key opens the recovery screen, which can start afresh", async ({ desktop }) => {
+test("Delete all data recovers from a missing key", async ({ desktop }) => {
 	await desktop.withDatabase(({ secretStorage }) => secretStorage.deleteSecret(STORAGE_KEY_SECRET_NAME));
 	await desktop.launch();
 	await desktop.waitForLabel("Amble can’t unlock your data");

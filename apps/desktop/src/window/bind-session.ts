@@ -66,7 +66,7 @@ export function bindSession(
 	const sessionGlobal = context.getGlobal<SessionGlobal>("Session");
 	const cleanups: (() => void)[] = [];
 
-	/** In reverse order: a walk that ends hands its words to the composer, which then stores them. */
+	/** In reverse order: ending a walk writes its unsent text to the composer, whose cleanup stores it. */
 	function unbindScreens(): void {
 		for (const cleanup of cleanups.splice(0).reverse()) cleanup();
 	}

@@ -20,6 +20,7 @@ export async function startSystemTray({ environment }: VirtualDesktop) {
 	await bus.requestName("org.kde.StatusNotifierWatcher", 0);
 
 	return {
+		waitForIcon: () => iconBusName,
 		async clickIcon() {
 			const icon = {
 				destination: await iconBusName,

@@ -29,12 +29,18 @@ interface ComposerGlobal {
 	cancel_edit(): void;
 }
 
+interface MessageEdit {
+	questionId: string;
+	text: string;
+	/** Returns to the composer when the edit is sent or cancelled. */
+	unsentText: string;
+}
+
 export interface Composer {
 	getText(): string;
 	/** Also moves the focus to the end of the text. */
 	setText(text: string): void;
 	requestFocus(): void;
-	/** Sets the unsent text aside until the edit is sent or cancelled. */
 	startEdit(questionId: string, text: string): void;
 	sentMessages: Pick<Emitter<void>, "subscribe">;
 }
@@ -47,7 +53,8 @@ export function bindComposer(
 	const { database, chat } = context.app;
 	const composer = context.getGlobal<ComposerGlobal>("ComposerState");
 	const sentMessages = createEmitter();
-	let edit: { questionId: string; unsentText: string } | undefined;
+	const editsByConversationId = new Map<string, MessageEdit>();
+	const getEdit = (): MessageEdit | undefined => editsByConversationId.get(conversationId.getValue());
 	let isSending = false;
 
 	// A failed write is reported when the user sends the message.
@@ -64,7 +71,7 @@ export function bindComposer(
 		const { isTooLong, hint } = checkMessageLength(text);
 		composer.text = text;
 		composer.can_send = text.trim() !== "" && !isTooLong;
-		composer.is_editing = edit !== undefined;
+		composer.is_editing = getEdit() !== undefined;
 		composer.is_too_long = isTooLong;
 		composer.length_hint = hint;
 		composer.error = NO_NOTICE;
@@ -72,7 +79,9 @@ export function bindComposer(
 
 	function changeText(text: string): void {
 		showText(text);
-		if (!edit) scheduleSave(conversationId.getValue(), text);
+		const edit = getEdit();
+		if (edit) edit.text = text;
+		else scheduleSave(conversationId.getValue(), text);
 	}
 
 	function setText(text: string): void {
@@ -81,15 +90,16 @@ export function bindComposer(
 	}
 
 	function endEdit(): void {
-		const unsentText = edit?.unsentText ?? "";
-		edit = undefined;
+		const unsentText = getEdit()?.unsentText ?? "";
+		editsByConversationId.delete(conversationId.getValue());
 		setText(unsentText);
 	}
 
-	async function loadUnsentText(openedConversationId: string): Promise<void> {
+	async function restoreText(openedConversationId: string): Promise<void> {
 		scheduleSave.flush();
-		edit = undefined;
-		showText("");
+		const edit = getEdit();
+		showText(edit?.text ?? "");
+		if (edit) return;
 		const unsentText = await readUnsentText(database, openedConversationId).catch(() => "");
 		if (unsentText !== "" && conversationId.getValue() === openedConversationId)
 			setText(unsentText + composer.text);
@@ -97,7 +107,7 @@ export function bindComposer(
 
 	/** Keeps whatever was typed while the message was being stored. */
 	function removeSentText(sentText: string): void {
-		if (edit) endEdit();
+		if (getEdit()) endEdit();
 		else
 			changeText(composer.text.startsWith(sentText) ? composer.text.slice(sentText.length) : composer.text);
 		scheduleSave.flush();
@@ -108,14 +118,15 @@ export function bindComposer(
 		if (isSending || composer.is_streaming || !composer.can_send) return;
 		const targetConversationId = conversationId.getValue();
 		const { text } = composer;
-		const remainingText = edit?.unsentText ?? "";
+		const edit = getEdit();
 		isSending = true;
 		try {
 			await (edit
 				? chat.editMessage(targetConversationId, edit.questionId, text)
 				: chat.sendMessage(targetConversationId, text));
 			if (conversationId.getValue() === targetConversationId) removeSentText(text);
-			else storeUnsentText(targetConversationId, remainingText);
+			else storeUnsentText(targetConversationId, edit?.unsentText ?? "");
+			editsByConversationId.delete(targetConversationId);
 		} catch (error) {
 			const runnerName = RUNNER_NAMES[database.store.getValue("runner")];
 			composer.error = describeDesktopError(getChatErrorCode(error), runnerName, "desktopHost");
@@ -124,7 +135,7 @@ export function bindComposer(
 		}
 	}
 
-	context.observeValue(conversationId, loadUnsentText);
+	context.observeValue(conversationId, restoreText);
 	context.observeValue(isStreaming, (value) => {
 		composer.is_streaming = value;
 	});
@@ -143,7 +154,8 @@ export function bindComposer(
 		requestFocus,
 		sentMessages,
 		startEdit(questionId, text) {
-			edit = { questionId, unsentText: edit?.unsentText ?? composer.text };
+			const unsentText = getEdit()?.unsentText ?? composer.text;
+			editsByConversationId.set(conversationId.getValue(), { questionId, text, unsentText });
 			setText(text);
 		},
 	};

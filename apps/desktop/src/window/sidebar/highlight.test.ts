@@ -1,6 +1,6 @@
 import { highlightMatches } from "./highlight";
 
-it("colours and emboldens a match, and keeps the rest literal", () => {
+it("styles only the matching segment", () => {
 	const segments = [
 		{ text: "*", isMatch: false },
 		{ text: "map", isMatch: true },

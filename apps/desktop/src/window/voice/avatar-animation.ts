@@ -25,7 +25,7 @@ export interface AvatarModelGlobal {
 }
 
 const FRAME_INTERVAL_MS = 16;
-/** A paused view may stay open for hours, so its avatar holds still after this time. */
+/** A paused view may stay open for hours, so its animation stops after this time. */
 const PAUSED_ANIMATION_DURATION_MS = 15_000;
 
 export function loadAvatarModel(avatarModel: AvatarModelGlobal): void {

@@ -5,7 +5,7 @@ function getContent(state) {
 	return getWalkContent(state, caption, (errorCode) => ({ title: errorCode, detail: "Start it." }));
 }
 
-it("invites the user to speak until the first word", () => {
+it("shows a placeholder until the first word", () => {
 	expect(getContent({ status: "listening", transcript: "" })).toMatchObject({
 		text: "",
 		pending_text: "What’s on your mind?",

@@ -25,7 +25,7 @@ export function startRecognitionProcess(entryPath: string, modelDirectory: strin
 	const child = fork(entryPath, [modelDirectory], { stdio: ["ignore", "ignore", "inherit", "ipc"] });
 	const events = createEmitter<ProcessEvent>();
 	const subscriptions = new Set<Unsubscribe>();
-	/** The meaning of an exit, which depends on how far the process has got. */
+	/** The meaning of an exit, which depends on the last start-up step that the process completed. */
 	let exitReason: RecognitionFailure = "recognition_unsupported";
 	let idleTimer: ReturnType<typeof setTimeout> | undefined;
 
