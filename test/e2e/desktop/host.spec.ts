@@ -79,3 +79,16 @@ test("a typed token stays with its runner when the other is clicked", async ({ d
 	await desktop.clickControl("Ollama");
 	await desktop.waitForLabel("Running");
 });
+
+test("Tab reaches a field that is scrolled out of view", async ({ desktop }) => {
+	await desktop.launch();
+	await desktop.clickControl("Host");
+	await desktop.waitForLabel("Runner URL");
+	await desktop.resizeWindow(800, 600);
+	await desktop.waitForNoLabel("Runner URL");
+	await desktop.focusControl("Turn on the server");
+
+	await desktop.pressKeys("Tab", "Tab", "Tab");
+
+	await desktop.waitForFocus("Runner URL");
+});
