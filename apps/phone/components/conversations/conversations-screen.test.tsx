@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { screen, userEvent, waitFor, within } from "@testing-library/react-native";
 import { enterText, pressButton, selectMenuItem } from "../../../../test/phone/render-chat";
 import { renderPhoneApp } from "../../../../test/phone/render-phone-app";
 import { CHAT_URL, createNumberedTexts, storeTestChat } from "../../../../test/support/test-chat";
@@ -27,9 +27,12 @@ describe("the list", () => {
 			prepareDatabase: (database) => storeTestConversation(database, ["Lisbon?", "**Yes**."], { createdAt }),
 		});
 
-		expect(await screen.findByRole("button", { name: /Lisbon/ })).toHaveTextContent(
-			"Lisbon?YesterdayYes.Desktop",
-		);
+		const row = within(await screen.findByRole("button", { name: /Lisbon/ }));
+
+		expect(row.getByText("Lisbon?")).toBeOnTheScreen();
+		expect(row.getByText("Yesterday")).toBeOnTheScreen();
+		expect(row.getByText("Yes.")).toBeOnTheScreen();
+		expect(row.getByText("Desktop")).toBeOnTheScreen();
 	});
 
 	it("opens a conversation", async () => {

@@ -16,13 +16,13 @@ import { SyncStatusLine } from "./sync-status-line";
 
 export function EmptyConversations(): ReactElement {
 	const { database } = useClient();
-	const avatarSize = useHasLargeText() ? 80 : 150;
+	const hasLargeText = useHasLargeText();
 	const isPaired = useHostPairing() !== undefined;
 	const paddingBottom = useBottomPadding() + SPACING.xxl;
 
 	return (
 		<StatusMessage
-			illustration={<Avatar size={avatarSize} pose="idle" />}
+			illustration={!hasLargeText && <Avatar size={150} pose="idle" />}
 			title="No conversations yet"
 			detail="Type a message, or put your earbuds in and talk."
 		>

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { useHostPairing } from "../../hooks/use-store";
 import { SPACING } from "../../theme/tokens";
 import { Icon } from "../ui/icon";
+import { LineMarker } from "../ui/line-marker";
 import { Pressable } from "../ui/pressable";
 import { ProgressBar } from "../ui/progress-bar";
 import { StatusDot } from "../ui/status-dot";
@@ -23,8 +24,12 @@ export function SyncStatusLine(): ReactElement {
 
 	const summary = (
 		<>
-			{status !== "notPaired" && <StatusDot tone={tone} />}
-			<Text variant="secondary" color="mutedText" isCentered style={styles.label}>
+			{status !== "notPaired" && (
+				<LineMarker textVariant="secondary">
+					<StatusDot tone={tone} />
+				</LineMarker>
+			)}
+			<Text variant="secondary" color="mutedText" style={styles.label}>
 				{label}
 			</Text>
 		</>
@@ -40,7 +45,9 @@ export function SyncStatusLine(): ReactElement {
 					onPress={() => setIsExpanded(!isExpanded)}
 				>
 					{summary}
-					<Icon icon={isExpanded ? ChevronUp : ChevronDown} size={16} color="mutedText" />
+					<LineMarker textVariant="secondary">
+						<Icon icon={isExpanded ? ChevronUp : ChevronDown} size={16} color="mutedText" />
+					</LineMarker>
 				</Pressable>
 			) : (
 				<View style={styles.line}>{summary}</View>
@@ -57,7 +64,7 @@ export function SyncStatusLine(): ReactElement {
 
 const styles = StyleSheet.create({
 	container: { alignSelf: "stretch", gap: SPACING.md },
-	line: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: 6 },
+	line: { flexDirection: "row", justifyContent: "center", gap: 6 },
 	label: { flexShrink: 1 },
 	progress: { width: 180, alignSelf: "center" },
 });

@@ -20,7 +20,7 @@ async function submitForm({ address = "127.0.0.1", port = 8765, code }) {
 }
 
 describe("manual pairing", () => {
-	it("shows the desktop's fingerprint and holds the code back until it is confirmed", async () => {
+	it("sends no code before the desktop's fingerprint is confirmed", async () => {
 		const { desktop } = await renderWithDesktop({ initialUrl });
 
 		await submitForm(desktop.issuePairingPayload());

@@ -59,7 +59,7 @@ it("reports a failed download and offers it again", async () => {
 	expect(screen.getByRole("button", { name: "Download model" })).toBeEnabled();
 });
 
-it("notices that the system has finished its own download", async () => {
+it("detects that the system has finished its own download", async () => {
 	const { device } = await renderOnDeviceScreen("downloading");
 	device.onDeviceModel.setAvailability("available");
 
