@@ -51,7 +51,7 @@ function reviseConversation(
 	};
 }
 
-export function isTitleTooLong(input: string): boolean {
+function isTitleTooLong(input: string): boolean {
 	return countCharacters(collapseWhitespace(input)) > MAX_TITLE_LENGTH;
 }
 
