@@ -1,8 +1,13 @@
 import "react-native-gesture-handler/jestSetup";
 import { configure } from "@testing-library/react-native";
+import { Dimensions } from "react-native";
 
 // The default of 1 s is too short for a screen's first render on a busy machine.
 configure({ asyncUtilTimeout: 20_000 });
+
+// React Native's mock has a fontScale of 2, which selects the layouts for large text.
+const display = { width: 390, height: 844, scale: 3, fontScale: 1 };
+Dimensions.set({ window: display, screen: display });
 
 jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
 jest.mock("react-native-keyboard-controller", () => require("react-native-keyboard-controller/jest"));
