@@ -30,12 +30,16 @@ function emitLayoutOnMount(componentClass, height: number) {
 emitLayoutOnMount(ScrollView, 2_000);
 emitLayoutOnMount(View, 100);
 
-/** Omits `+native-intent`, which would replace `initialUrl` with "/". */
-function createRouteContext() {
+/** Loads every route now: with an empty transform cache, loading one can exceed a query's timeout. */
+function loadRouteContext() {
 	const context = getMockContext("./apps/phone/app");
+	// `+native-intent` would replace `initialUrl` with "/".
 	const routeKeys = context.keys().filter((key) => key !== "./+native-intent.tsx");
+	for (const routeKey of routeKeys) context(routeKey);
 	return Object.assign(context, { keys: () => routeKeys });
 }
+
+const routeContext = loadRouteContext();
 
 async function closePhoneApp() {
 	cleanup();
@@ -73,7 +77,7 @@ export async function renderPhoneApp(options: RenderOptions = {}) {
 		runningLifecycle = lifecycle;
 		// Sockets, timers and storage update the screens at any time, so no act() scope can enclose them.
 		globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-		render(<ExpoRoot context={createRouteContext()} location={url} wrapper={Providers} />);
+		render(<ExpoRoot context={routeContext} location={url} wrapper={Providers} />);
 		await act(lifecycle.openClient);
 	}
 
