@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect, useRef, useState } from "react";
 import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { SPACING } from "../../theme/tokens";
-import { COMPACT_MAX_FONT_SCALE, TYPOGRAPHY } from "../../theme/typography";
+import { HEADING_MAX_FONT_SCALE, TYPOGRAPHY } from "../../theme/typography";
 import { Text } from "../ui/text";
 
 const MAX_VISIBLE_LINE_COUNT = 5;
@@ -28,7 +28,7 @@ export function CaptionView({
 
 	// The viewport and its offset are whole lines, so that no line is cut in half.
 	const lineHeight =
-		TYPOGRAPHY.title.lineHeight * Math.min(useWindowDimensions().fontScale, COMPACT_MAX_FONT_SCALE);
+		TYPOGRAPHY.title.lineHeight * Math.min(useWindowDimensions().fontScale, HEADING_MAX_FONT_SCALE);
 	const maxHeight = lineHeight * Math.min(MAX_VISIBLE_LINE_COUNT, Math.floor(availableHeight / lineHeight));
 	const progress = Math.min(1, (highlightLength ?? 0) / Math.max(1, text.length));
 	const scrollOffset =

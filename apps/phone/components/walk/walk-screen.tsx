@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useFocusedCallback } from "../../hooks/use-focused-callback";
 import { useObservable } from "../../hooks/use-observable";
 import { useSendBlocker } from "../../hooks/use-provider-status";
 import { SPACING } from "../../theme/tokens";
@@ -50,12 +51,12 @@ function WalkContent({ conversationId, session }: WalkContentProps): ReactElemen
 		router.dismissTo({ pathname: "/chat/[conversationId]", params: { conversationId } });
 	}
 
-	function endWalk(): void {
+	const endWalk = useFocusedCallback(() => {
 		session.endWalk();
 		// The chat's composer holds any words that were not sent.
 		if (session.unsentText.getValue() === "") navigateBack();
 		else showChat();
-	}
+	});
 
 	if (isPaused && isSetupProblem(state.reason)) {
 		return (
