@@ -57,7 +57,7 @@ export function Composer({ ref, conversationId, onSubmit }: ComposerProps): Reac
 		text.length * fontScale > MAX_INLINE_TEXT_LENGTH || width / fontScale < MIN_INLINE_WINDOW_WIDTH;
 
 	useReplyPreparation(conversationId, isStreaming);
-	useAndroidBack(isEditing, endEditing);
+	useAndroidBack(isEditing && !hasChangedEdit, endEditing);
 	useImperativeHandle(ref, () => ({
 		prefillText(prompt) {
 			setText(applySuggestion(text, prompt));
