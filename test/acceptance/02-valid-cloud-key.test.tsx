@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 import { ACCEPTED_KEY } from "../../dev/test-keys";
 import { submitApiKey } from "../phone/provider-steps";
-import { pressButton } from "../phone/render-chat";
 import { renderPhoneApp } from "../phone/render-phone-app";
+import { pressButton } from "../phone/user-steps";
 
 describe("Valid cloud key entered. Tap Test.", () => {
 	beforeEach(async () => {

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { saveAnthropicKey, switchProvider } from "../phone/provider-steps";
-import { sendMessage } from "../phone/render-chat";
 import { renderPhoneApp } from "../phone/render-phone-app";
+import { sendMessage } from "../phone/user-steps";
 import { CHAT_URL } from "../support/test-chat";
 
 const CLOUD_TURNS = [

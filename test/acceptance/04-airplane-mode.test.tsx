@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { openProviderPicker, saveAnthropicKey, selectOption } from "../phone/provider-steps";
-import { sendMessage } from "../phone/render-chat";
 import { renderPhoneApp } from "../phone/render-phone-app";
+import { sendMessage } from "../phone/user-steps";
 import { CHAT_URL } from "../support/test-chat";
 
 describe("Airplane mode on, on-device model available. Open the Provider Picker.", () => {

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { openProviderPicker, saveAnthropicKey } from "../phone/provider-steps";
-import { pressButton } from "../phone/render-chat";
 import { renderPhoneApp } from "../phone/render-phone-app";
+import { pressButton } from "../phone/user-steps";
 import { CHAT_URL } from "../support/test-chat";
 
 describe("On-device model disabled in settings. Select it.", () => {

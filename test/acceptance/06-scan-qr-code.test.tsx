@@ -1,7 +1,7 @@
 import { encodePairingPayload } from "@amble/core/connection/pairing-payload";
 import { screen } from "@testing-library/react-native";
-import { pressButton } from "../phone/render-chat";
 import { renderWithDesktop } from "../phone/render-with-desktop";
+import { pressButton } from "../phone/user-steps";
 
 async function scanDesktopCode() {
 	const { desktop, phone } = await renderWithDesktop({

@@ -1,6 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
-import { sendMessage } from "../phone/render-chat";
 import { readLatestTexts, renderPairedPhone } from "../phone/render-with-desktop";
+import { sendMessage } from "../phone/user-steps";
 import { CHAT_URL } from "../support/test-chat";
 
 // The benchmark measures the 2 s limit of this check.

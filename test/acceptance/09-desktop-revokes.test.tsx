@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { openProviderPicker } from "../phone/provider-steps";
-import { sendMessage } from "../phone/render-chat";
 import { readLatestTexts, renderPairedPhone } from "../phone/render-with-desktop";
+import { sendMessage } from "../phone/user-steps";
 import { CHAT_URL } from "../support/test-chat";
 
 async function sendAfterRevocation() {

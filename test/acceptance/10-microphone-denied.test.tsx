@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
-import { pressButton, renderChat } from "../phone/render-chat";
+import { renderChat } from "../phone/render-chat";
+import { pressButton } from "../phone/user-steps";
 
 describe("Microphone permission denied. Open Walk & Talk.", () => {
 	async function openWalk() {

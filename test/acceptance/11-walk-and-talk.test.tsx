@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Avatar } from "../../apps/phone/components/avatar/avatar";
-import { pressButton } from "../phone/render-chat";
 import { renderWalk } from "../phone/render-walk";
+import { pressButton } from "../phone/user-steps";
 import { CHAT_ID } from "../support/test-chat";
 
 const QUESTION = "What should I see on Sunday?";

@@ -1,7 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { getRunnerGuidance } from "../../apps/desktop/src/guidance";
-import { pressButton, sendMessage } from "../phone/render-chat";
 import { renderPairedPhone } from "../phone/render-with-desktop";
+import { pressButton, sendMessage } from "../phone/user-steps";
 import { CHAT_URL } from "../support/test-chat";
 
 async function sendWhileRunnerIsStopped() {

@@ -2,7 +2,7 @@ import { saveApiKey } from "@amble/core/providers/cloud/api-keys";
 import type { Database } from "@amble/core/store/database";
 import { screen, userEvent } from "@testing-library/react-native";
 import { ACCEPTED_KEY } from "../../dev/test-keys";
-import { enterText, pressButton } from "./render-chat";
+import { enterText, pressButton } from "./user-steps";
 
 export function saveAnthropicKey(database: Database) {
 	return saveApiKey(database, "anthropic", ACCEPTED_KEY);

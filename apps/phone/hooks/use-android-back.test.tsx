@@ -1,7 +1,8 @@
 import { act, screen } from "@testing-library/react-native";
 import { BackHandler } from "react-native";
-import { enterText, pressButton, renderChat } from "../../../test/phone/render-chat";
+import { renderChat } from "../../../test/phone/render-chat";
 import { setPlatform } from "../../../test/phone/set-platform";
+import { enterText, pressButton } from "../../../test/phone/user-steps";
 
 const backListeners = new Set<() => boolean>();
 
@@ -25,6 +26,18 @@ it("cancels an edit and stays in the chat", async () => {
 	await pressAndroidBack();
 
 	expect(screen.getByLabelText("Message")).toHaveDisplayValue("");
+});
+
+it("asks before it discards a changed edit", async () => {
+	await renderChat(["Hello", "Hi."]);
+	await pressButton("Back");
+	await pressButton(/^Hello/);
+	await pressButton("Edit");
+	await enterText("Message", "Hello again");
+
+	await pressAndroidBack();
+
+	expect(await screen.findByText("Discard your changes?")).toBeOnTheScreen();
 });
 
 it("clears a search", async () => {

@@ -1,5 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
-import { enterText, pressButton, renderChat, selectMenuItem } from "../../../../test/phone/render-chat";
+import { renderChat } from "../../../../test/phone/render-chat";
+import { enterText, pressButton, selectMenuItem } from "../../../../test/phone/user-steps";
 
 it("renames the conversation", async () => {
 	await renderChat(["Hello", "Hi."]);

@@ -1,7 +1,8 @@
 import { deleteConversation } from "@amble/core/conversations/actions";
 import { screen, waitFor } from "@testing-library/react-native";
-import { pressButton, renderChat, sendMessage } from "../../../../test/phone/render-chat";
+import { renderChat } from "../../../../test/phone/render-chat";
 import { renderPhoneApp } from "../../../../test/phone/render-phone-app";
+import { pressButton, sendMessage } from "../../../../test/phone/user-steps";
 import {
 	CHAT_ID,
 	CHAT_URL,

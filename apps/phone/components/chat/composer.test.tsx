@@ -1,6 +1,7 @@
 import { readUnsentText } from "@amble/core/conversations/unsent-text";
 import { screen, waitFor } from "@testing-library/react-native";
-import { enterText, pressButton, renderChat, sendMessage } from "../../../../test/phone/render-chat";
+import { renderChat } from "../../../../test/phone/render-chat";
+import { enterText, pressButton, sendMessage } from "../../../../test/phone/user-steps";
 import { CHAT_ID, CHAT_URL } from "../../../../test/support/test-chat";
 import { readMessageTexts } from "../../../../test/support/test-rows";
 

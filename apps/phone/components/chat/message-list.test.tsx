@@ -1,7 +1,8 @@
 import { setDraft } from "@amble/core/chat/drafts";
 import { act, screen } from "@testing-library/react-native";
 import { Text } from "react-native";
-import { enterText, renderChat, sendMessage } from "../../../../test/phone/render-chat";
+import { renderChat } from "../../../../test/phone/render-chat";
+import { enterText, sendMessage } from "../../../../test/phone/user-steps";
 import { CHAT_ID, createNumberedTexts } from "../../../../test/support/test-chat";
 import { createTestMessage } from "../../../../test/support/test-rows";
 

@@ -1,5 +1,6 @@
 import { waitFor } from "@testing-library/react-native";
-import { pressButton, renderChat, selectMenuItem } from "../../../../test/phone/render-chat";
+import { renderChat } from "../../../../test/phone/render-chat";
+import { pressButton, selectMenuItem } from "../../../../test/phone/user-steps";
 import { CHAT_ID } from "../../../../test/support/test-chat";
 import { readMessageTexts } from "../../../../test/support/test-rows";
 

@@ -1,6 +1,7 @@
 import { waitFor } from "@testing-library/react-native";
-import { pressButton, renderChat, sendMessage } from "../../../../test/phone/render-chat";
+import { renderChat } from "../../../../test/phone/render-chat";
 import { renderPairedPhone, renderWithDesktop } from "../../../../test/phone/render-with-desktop";
+import { pressButton, sendMessage } from "../../../../test/phone/user-steps";
 import { CHAT_ID, CHAT_URL } from "../../../../test/support/test-chat";
 
 async function openNewChat() {

@@ -3,8 +3,8 @@ import { screen } from "@testing-library/react-native";
 import { SAMPLE_CONVERSATIONS, storeSampleConversations } from "../../../../dev/phone/sample-conversations";
 import { ACCEPTED_KEY, getRefusalKey } from "../../../../dev/test-keys";
 import { saveAnthropicKey, submitApiKey, switchProvider } from "../../../../test/phone/provider-steps";
-import { pressButton, sendMessage } from "../../../../test/phone/render-chat";
 import { renderPhoneApp } from "../../../../test/phone/render-phone-app";
+import { pressButton, sendMessage } from "../../../../test/phone/user-steps";
 import { CHAT_URL } from "../../../../test/support/test-chat";
 
 describe("with no provider", () => {

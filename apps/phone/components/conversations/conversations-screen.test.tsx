@@ -1,6 +1,6 @@
 import { screen, userEvent, waitFor, within } from "@testing-library/react-native";
-import { enterText, pressButton, selectMenuItem } from "../../../../test/phone/render-chat";
 import { renderPhoneApp } from "../../../../test/phone/render-phone-app";
+import { enterText, pressButton, selectMenuItem } from "../../../../test/phone/user-steps";
 import { CHAT_URL, createNumberedTexts, storeTestChat } from "../../../../test/support/test-chat";
 import { storeTestConversation } from "../../../../test/support/test-rows";
 

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
-import { enterText, pressButton } from "../../../../test/phone/render-chat";
 import { renderPairedPhone } from "../../../../test/phone/render-with-desktop";
+import { enterText, pressButton } from "../../../../test/phone/user-steps";
 
 const initialUrl = "/providers/desktop";
 

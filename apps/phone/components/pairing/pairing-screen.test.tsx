@@ -1,9 +1,9 @@
 import { encodePairingPayload } from "@amble/core/connection/pairing-payload";
 import { screen } from "@testing-library/react-native";
 import { selectOption } from "../../../../test/phone/provider-steps";
-import { enterText, pressButton } from "../../../../test/phone/render-chat";
 import { renderPhoneApp } from "../../../../test/phone/render-phone-app";
 import { renderWithDesktop } from "../../../../test/phone/render-with-desktop";
+import { enterText, pressButton } from "../../../../test/phone/user-steps";
 
 const initialUrl = "/pairing";
 

@@ -1,8 +1,8 @@
 import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { createFakePrivacyServices } from "../../../../dev/privacy/fake-privacy-services";
-import { pressButton } from "../../../../test/phone/render-chat";
 import { renderPhoneApp } from "../../../../test/phone/render-phone-app";
 import { renderWalk } from "../../../../test/phone/render-walk";
+import { pressButton } from "../../../../test/phone/user-steps";
 
 function renderPrivacy({ isAppLockEnabled = true, authenticationResult = "authenticated" } = {}) {
 	return renderPhoneApp({

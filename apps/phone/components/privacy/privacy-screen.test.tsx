@@ -3,9 +3,9 @@ import { screen } from "@testing-library/react-native";
 import { createFakePrivacyServices } from "../../../../dev/privacy/fake-privacy-services";
 import { ACCEPTED_KEY } from "../../../../dev/test-keys";
 import { createInputFile } from "../../../../test/fakes/memory-files";
-import { pressButton } from "../../../../test/phone/render-chat";
 import { renderPhoneApp } from "../../../../test/phone/render-phone-app";
 import { renderPairedPhone } from "../../../../test/phone/render-with-desktop";
+import { pressButton } from "../../../../test/phone/user-steps";
 import { storeTestConversation } from "../../../../test/support/test-rows";
 import { createExportText, readAllMessageTexts } from "../../../../test/support/test-transfer";
 

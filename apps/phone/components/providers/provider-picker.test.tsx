@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 import { openProviderPicker, saveAnthropicKey, switchProvider } from "../../../../test/phone/provider-steps";
-import { pressButton } from "../../../../test/phone/render-chat";
 import { renderPhoneApp } from "../../../../test/phone/render-phone-app";
 import { renderPairedPhone } from "../../../../test/phone/render-with-desktop";
+import { pressButton } from "../../../../test/phone/user-steps";
 import { CHAT_URL } from "../../../../test/support/test-chat";
 
 const CHAT_WITH_KEY = { initialUrl: CHAT_URL, prepareDatabase: saveAnthropicKey };

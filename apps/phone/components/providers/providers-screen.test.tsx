@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 import { ACCEPTED_KEY } from "../../../../dev/test-keys";
 import { saveAnthropicKey, selectOption, submitApiKey } from "../../../../test/phone/provider-steps";
-import { pressButton } from "../../../../test/phone/render-chat";
 import { renderPhoneApp } from "../../../../test/phone/render-phone-app";
+import { pressButton } from "../../../../test/phone/user-steps";
 import { CHAT_URL } from "../../../../test/support/test-chat";
 
 it.each([

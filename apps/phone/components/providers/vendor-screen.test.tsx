@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 import { ACCEPTED_KEY, getRefusalKey, OTHER_ACCEPTED_KEY } from "../../../../dev/test-keys";
 import { saveAnthropicKey, selectOption, submitApiKey } from "../../../../test/phone/provider-steps";
-import { enterText, pressButton, sendMessage } from "../../../../test/phone/render-chat";
 import { renderPhoneApp } from "../../../../test/phone/render-phone-app";
+import { enterText, pressButton, sendMessage } from "../../../../test/phone/user-steps";
 
 function renderVendorScreen(options = {}) {
 	return renderPhoneApp({ initialUrl: "/providers/anthropic", ...options });

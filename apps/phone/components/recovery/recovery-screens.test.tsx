@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
-import { pressButton } from "../../../../test/phone/render-chat";
 import { renderPhoneApp } from "../../../../test/phone/render-phone-app";
+import { pressButton } from "../../../../test/phone/user-steps";
 import { STORAGE_FAULTS } from "../../../../test/support/storage-faults";
 import { createTestStorageServices } from "../../../../test/support/test-database";
 

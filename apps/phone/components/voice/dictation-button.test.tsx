@@ -1,5 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
-import { enterText, pressButton, renderChat } from "../../../../test/phone/render-chat";
+import { renderChat } from "../../../../test/phone/render-chat";
+import { enterText, pressButton } from "../../../../test/phone/user-steps";
 
 async function dictatePhrase() {
 	const { device } = await renderChat();

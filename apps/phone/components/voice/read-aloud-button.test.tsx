@@ -1,5 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
-import { pressButton, renderChat } from "../../../../test/phone/render-chat";
+import { renderChat } from "../../../../test/phone/render-chat";
+import { pressButton } from "../../../../test/phone/user-steps";
 
 async function startReading(deviceState = {}) {
 	const reply = `**Two** miles. ${"Then turn left. ".repeat(200)}`;

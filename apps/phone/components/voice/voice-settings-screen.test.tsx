@@ -1,7 +1,7 @@
 import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { selectOption } from "../../../../test/phone/provider-steps";
-import { pressButton } from "../../../../test/phone/render-chat";
 import { renderPhoneApp } from "../../../../test/phone/render-phone-app";
+import { pressButton } from "../../../../test/phone/user-steps";
 
 async function renderVoiceSettings(deviceState = {}) {
 	const { client, device } = await renderPhoneApp({ initialUrl: "/settings/voice", deviceState });

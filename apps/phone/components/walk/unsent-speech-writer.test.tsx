@@ -1,8 +1,8 @@
 import { saveUnsentText } from "@amble/core/conversations/unsent-text";
 import { screen } from "@testing-library/react-native";
-import { pressButton } from "../../../../test/phone/render-chat";
 import { renderPhoneApp } from "../../../../test/phone/render-phone-app";
 import { renderWalk } from "../../../../test/phone/render-walk";
+import { pressButton } from "../../../../test/phone/user-steps";
 import { CHAT_ID, CHAT_URL, storeTestChat } from "../../../../test/support/test-chat";
 
 async function interruptSentence() {

@@ -1,7 +1,8 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { saveAnthropicKey, switchProvider } from "../../../../test/phone/provider-steps";
-import { pressButton, renderChat } from "../../../../test/phone/render-chat";
+import { renderChat } from "../../../../test/phone/render-chat";
 import { renderWalk } from "../../../../test/phone/render-walk";
+import { pressButton } from "../../../../test/phone/user-steps";
 import { CHAT_URL, storeTestChat } from "../../../../test/support/test-chat";
 
 it("releases the microphone and returns to the chat on End", async () => {

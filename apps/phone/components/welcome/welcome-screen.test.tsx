@@ -1,6 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
-import { pressButton } from "../../../../test/phone/render-chat";
 import { renderPhoneApp } from "../../../../test/phone/render-phone-app";
+import { pressButton } from "../../../../test/phone/user-steps";
 
 it.each([
 	[/^Pair your desktop/, "/pairing"],
