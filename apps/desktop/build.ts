@@ -9,6 +9,7 @@ void build({
 	},
 	outdir: "dist",
 	bundle: true,
+	minifyWhitespace: true,
 	platform: "node",
 	// These packages load native addons.
 	external: [

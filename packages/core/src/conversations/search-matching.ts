@@ -7,6 +7,8 @@ const SNIPPET_CONTEXT_LENGTH = 30;
 /** Bounds the text that is cleaned for one snippet. */
 const SNIPPET_SOURCE_RADIUS = 400;
 const ACCENT_PATTERN = /[\u0300-\u036f]/g;
+/** Accents, Hebrew and Arabic vowel signs, and the emoji variation selector. `\p{M}` takes twice the time. */
+const OPTIONAL_MARKS_SOURCE = "[\\u0300-\\u036f\\u05b0-\\u05c7\\u064b-\\u065f\\ufe0f]*";
 const QUERY_SEPARATOR_PATTERN = /[\s"“”„«»\u200b]+/;
 
 /** Spellings that users type for each other and that Unicode decomposition does not unify. */
@@ -36,9 +38,9 @@ export interface TextMatcher {
 function createCharacterSource(character: string): string {
 	const spellings = EQUIVALENT_SPELLINGS.find((group) => group.includes(character)) ?? [character];
 	const sources = spellings.map((spelling) =>
-		spelling.replace(/[$()*+.?[\\\]^{|}]/g, "\\$&").replace("ss", "s\\p{M}*s"),
+		spelling.replace(/[$()*+.?[\\\]^{|}]/g, "\\$&").replace("ss", `s${OPTIONAL_MARKS_SOURCE}s`),
 	);
-	return `(?:${sources.join("|")})\\p{M}*`;
+	return `(?:${sources.join("|")})${OPTIONAL_MARKS_SOURCE}`;
 }
 
 /** Returns the source of a pattern that matches `term` in decomposed text, with or without accents. */
@@ -69,7 +71,8 @@ export function createTextMatcher(query: string): TextMatcher | undefined {
 	// The longest term comes first, so that a term that is its prefix does not shorten the highlight.
 	const termSources = terms.sort((left, right) => right.length - left.length).map(createTermSource);
 	const termPatterns = termSources.map((source) => new RegExp(source, "iu"));
-	const anyTermPattern = new RegExp(`(${termSources.join("|")})`, "iu");
+	// A highlight includes every mark of its last character.
+	const anyTermPattern = new RegExp(`((?:${termSources.join("|")})\\p{M}*)`, "iu");
 
 	function highlightText(text: string): TextSegment[] {
 		// `split` puts the captured matches at the odd indexes.
