@@ -60,12 +60,14 @@ export const test = baseTest.extend<PhoneFixtures, { previewUrl: string }>({
 	baseURL: ({ previewUrl }, use) => use(previewUrl),
 	safeAreaInsets: [{ top: 47, bottom: 34 }, { option: true }],
 
-	async desktop({ context, previewUrl }, use) {
+	async desktop({ context, page, previewUrl }, use) {
 		const desktop = await startDesktopProcess(previewUrl);
 		await context.addInitScript((url) => {
 			window.controlServerUrl = url;
 		}, desktop.controlServerUrl);
 		await use(desktop);
+		// An open page would try to reconnect, and the browser would log the refused connection as an error.
+		await page.close();
 		await desktop.close();
 	},
 
